@@ -8,7 +8,10 @@ import {
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screens/capture.ts' },
+  ],
   globalSetup: './e2e/support/build-bundle.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
