@@ -357,7 +357,225 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /auth/sign-up:
+    post:
+      operationId: signUp
+      summary: Send a link that creates an account with a password
+      description: The response is the same whether or not the address has an account. An existing account keeps its password.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+      responses:
+        '204':
+          description: Done.
+        default:
+          $ref: '#/components/responses/Error'
+
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      summary: Start a session with a password
+      description: Error codes include `invalid_credentials` and `too_many_attempts`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Credentials'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+
+  /auth/magic-link:
+    post:
+      operationId: sendMagicLink
+      summary: Send a link that signs in without a password
+      description: The response is the same whether or not the address has an account.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicLinkRequest'
+      responses:
+        '204':
+          description: Done.
+        default:
+          $ref: '#/components/responses/Error'
+
+  /auth/link:
+    get:
+      operationId: getLinkPage
+      summary: Get the page that hands a link to the app
+      description: Does not consume the token.
+      parameters:
+        - name: token
+          in: query
+          required: true
+          schema:
+            type: string
+        - name: language
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Language'
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: redeemLink
+      summary: Start a session with a link
+      description: Creates the account if the address has none. Error codes include `link_expired` and `link_wrong_device`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkRedemption'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Exchange a refresh token for new tokens
+      description: Error codes include `session_ended`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: End a session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+      responses:
+        '204':
+          description: Done.
+        default:
+          $ref: '#/components/responses/Error'
+
+  /account:
+    delete:
+      operationId: deleteAccount
+      summary: Delete the account with all its data and sessions
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: Done.
+        default:
+          $ref: '#/components/responses/Error'
+
+  /account/password:
+    put:
+      operationId: setPassword
+      summary: Set a new password and end the other sessions
+      description: Error codes include `current_password_required` and `invalid_credentials`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: Done.
+        default:
+          $ref: '#/components/responses/Error'
+
+  /sync:
+    get:
+      operationId: getSync
+      summary: List the records that changed after a cursor
+      description: Error codes include `invalid_cursor`.
+      parameters:
+        - name: since
+          in: query
+          description: A `cursor` from an earlier response. Defaults to all records.
+          schema:
+            type: string
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncChanges'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: putSync
+      summary: Merge records, and list them with all others that changed after a cursor
+      description: The later timestamp wins, and a tie keeps the stored record. Error codes include `too_many_favourites`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncChanges'
+        default:
+          $ref: '#/components/responses/Error'
+
 components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+
   parameters:
     ServiceDateQuery:
       name: serviceDate
@@ -1316,3 +1534,217 @@ components:
           $ref: '#/components/schemas/DisruptionList'
         error:
           $ref: '#/components/schemas/Error'
+
+    Language:
+      type: string
+      enum: [en, de, es]
+
+    Theme:
+      type: string
+      enum: [system, light, dark]
+
+    Credentials:
+      type: object
+      required: [email, password]
+      properties:
+        email:
+          type: string
+        password:
+          type: string
+
+    SignUpRequest:
+      type: object
+      required: [email, password, language, codeChallenge]
+      properties:
+        email:
+          type: string
+        password:
+          type: string
+          description: At least 8 characters, at most 72 bytes of UTF-8.
+        language:
+          $ref: '#/components/schemas/Language'
+        codeChallenge:
+          type: string
+          description: The SHA-256 digest of `codeVerifier`, in lower-case hexadecimal.
+
+    MagicLinkRequest:
+      type: object
+      required: [email, language, codeChallenge]
+      properties:
+        email:
+          type: string
+        language:
+          $ref: '#/components/schemas/Language'
+        codeChallenge:
+          type: string
+          description: The SHA-256 digest of `codeVerifier`, in lower-case hexadecimal.
+        resetPassword:
+          type: boolean
+          description: Words the mail for a forgotten password.
+
+    LinkRedemption:
+      type: object
+      required: [token, codeVerifier]
+      properties:
+        token:
+          type: string
+        codeVerifier:
+          type: string
+          description: A random secret of the device that asked for the link.
+
+    RefreshTokenRequest:
+      type: object
+      required: [refreshToken]
+      properties:
+        refreshToken:
+          type: string
+
+    PasswordChange:
+      type: object
+      required: [newPassword]
+      properties:
+        newPassword:
+          type: string
+          description: At least 8 characters, at most 72 bytes of UTF-8.
+        currentPassword:
+          type: string
+          description: Required unless the session started in the last 15 minutes.
+
+    Session:
+      type: object
+      required: [accountId, email, accessToken, refreshToken]
+      properties:
+        accountId:
+          type: string
+        email:
+          type: string
+        accessToken:
+          type: string
+          description: A JWT, valid for 15 minutes.
+        refreshToken:
+          type: string
+          description: Replaced by each refresh.
+
+    Favourite:
+      type: object
+      description: One for each account and stop.
+      required:
+        [
+          id,
+          stopId,
+          name,
+          town,
+          lat,
+          lon,
+          lineFilter,
+          sortIndex,
+          createdAt,
+          deleted,
+          updatedAt,
+          sortedAt,
+        ]
+      properties:
+        id:
+          type: string
+          description: A UUID.
+        stopId:
+          type: string
+        name:
+          type: string
+        town:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        lineFilter:
+          type: array
+          items:
+            type: string
+        sortIndex:
+          type: integer
+          format: int32
+        createdAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+          description: Versions every property but `sortIndex`.
+        sortedAt:
+          type: string
+          format: date-time
+          description: Versions `sortIndex`.
+
+    Settings:
+      type: object
+      required:
+        [
+          language,
+          areaId,
+          theme,
+          ticketOwned,
+          mapStyle,
+          mapColors,
+          vehicleStyle,
+          appIcon,
+          updatedAt,
+        ]
+      properties:
+        language:
+          $ref: '#/components/schemas/Language'
+        areaId:
+          $ref: '#/components/schemas/AreaId'
+        theme:
+          $ref: '#/components/schemas/Theme'
+        ticketOwned:
+          type: boolean
+        mapStyle:
+          type: string
+        mapColors:
+          type: string
+        vehicleStyle:
+          type: string
+        appIcon:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+
+    SyncRequest:
+      type: object
+      required: [favourites]
+      properties:
+        since:
+          type: string
+          description: As in `GET /sync`.
+        favourites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Favourite'
+          maxItems: 100
+        settings:
+          $ref: '#/components/schemas/Settings'
+
+    SyncChanges:
+      type: object
+      required: [cursor, serverTime, favourites]
+      properties:
+        cursor:
+          type: string
+          description: Opaque.
+        serverTime:
+          type: string
+          format: date-time
+          description: Devices correct their timestamps by it.
+        favourites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Favourite'
+          description: Deleted ones included.
+        settings:
+          $ref: '#/components/schemas/Settings'
