@@ -1,0 +1,67 @@
+package gtfs
+
+import (
+	"context"
+	"errors"
+	"strings"
+	"time"
+)
+
+const (
+	exceptionAdded   = "1"
+	exceptionRemoved = "2"
+)
+
+func (im *importer) readServices(ctx context.Context) error {
+	if im.archive.findFile("calendar.txt") == nil && im.archive.findFile("calendar_dates.txt") == nil {
+		return errors.New("calendar.txt and calendar_dates.txt: both files are missing from the zip")
+	}
+	im.feed.Services = make([]Service, im.serviceIDs.count())
+	if err := im.readTable(ctx, table{name: "calendar.txt", isOptional: true, bind: im.bindCalendar}); err != nil {
+		return err
+	}
+	return im.readTable(ctx, table{name: "calendar_dates.txt", isOptional: true, bind: im.bindCalendarDates})
+}
+
+func (im *importer) bindCalendar(header *header) func(*row) {
+	id, start, end := header.requireColumn("service_id"), header.requireColumn("start_date"), header.requireColumn("end_date")
+	var weekdays [7]column
+	for weekday := range weekdays {
+		weekdays[weekday] = header.requireColumn(strings.ToLower(time.Weekday(weekday).String()))
+	}
+	return func(row *row) {
+		index, ok := im.serviceIDs.find(row.getRaw(id))
+		if !ok {
+			return
+		}
+		service := &im.feed.Services[index]
+		if service.Period != (Period{}) {
+			im.skipRow("calendar.txt: duplicate service_id")
+			return
+		}
+		service.Period = Period{Start: row.getDate(start), End: row.getDate(end)}
+		for weekday, column := range weekdays {
+			service.Period.Weekdays[weekday] = row.getRequiredInt(column, 1) == 1
+		}
+	}
+}
+
+func (im *importer) bindCalendarDates(header *header) func(*row) {
+	id, date, exception := header.requireColumn("service_id"), header.requireColumn("date"), header.requireColumn("exception_type")
+	return func(row *row) {
+		index, ok := im.serviceIDs.find(row.getRaw(id))
+		if !ok {
+			return
+		}
+		service := &im.feed.Services[index]
+		switch exceptionType := row.getRaw(exception); exceptionType {
+		case exceptionAdded:
+			service.Added = append(service.Added, row.getDate(date))
+		case exceptionRemoved:
+			service.Removed = append(service.Removed, row.getDate(date))
+		default:
+			row.fail("exception_type %.80q is neither 1 nor 2", exceptionType)
+		}
+		row.retain(dateBytes)
+	}
+}

@@ -1,0 +1,74 @@
+package timetable
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+)
+
+// minStopsPerTown is how many stop names must start with the same words for those to count as a town.
+const minStopsPerTown = 2
+
+var (
+	// townPrefix splits a name without a comma, such as "Bad Schandau Elbkai", "Arnsdorf (b Dresden) Markt"
+	// or "Cotta b Pirna Gasthof", into a possible town and the rest.
+	townPrefix = regexp.MustCompile(`^((?:(?:Bad|Stadt|Dorf|Kurort|Groß|Klein|Lutherstadt|St\.) )?\pL[^ (]+` +
+		`(?: ?\([^)]*\)| (?:b\.?|bei|a\.?|a d|am|in|an der) \S+| [A-Z]{2,3}\b)?) ?(.*)$`)
+	// nonTown matches words that start street names.
+	nonTown = regexp.MustCompile(`^(?:Am|An|Auf|Im|In|Zu[mr]|Abzw\.?|Bahnhof|Straße|Platz|(?:Alte|Neue|Große|Kleine|Obere|Untere)[rs]?)(?: |$)`)
+	// streetSuffix matches the rest of a name such as "Prager Straße".
+	streetSuffix = regexp.MustCompile(`^(?:Straße|Str\.?|Platz|Weg|Allee|Landstraße|Ring)(?:$|[ /(])`)
+
+	platformPrefix = regexp.MustCompile(`(?i)^(?:gleis|gl\.?|bahnsteig|bstg\.?|steig) ?(\d)`)
+	slugLetters    = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "ß", "ss")
+	abbreviations  = strings.NewReplacer("hauptbahnhof", "hbf", "bahnhof", "bf", "strasse", "str")
+)
+
+// splitStopNames sets Name and Town from FullName. A comma separates the two. Without one, the first words
+// count as a town only inside the areas, whose feeds put the town first, and only if other names confirm them.
+func splitStopNames(stops []Stop) {
+	stopCounts := map[string]int{}
+	for i := range stops {
+		stop := &stops[i]
+		stop.Town, stop.Name = proposeTown(stop)
+		stopCounts[stop.Town]++
+	}
+	for i := range stops {
+		stop := &stops[i]
+		isConfirmed := stopCounts[stop.Town] >= minStopsPerTown || strings.HasPrefix(stop.FullName, stop.Town+",")
+		if stop.Town == "" || stop.Name == "" || !isConfirmed {
+			stop.Town, stop.Name = "", stop.FullName
+		}
+	}
+}
+
+func proposeTown(stop *Stop) (town, name string) {
+	if town, name, found := strings.Cut(stop.FullName, ", "); found && strings.Count(town, "(") == strings.Count(town, ")") {
+		return town, name
+	}
+	match := townPrefix.FindStringSubmatch(stop.FullName)
+	if match == nil || stop.Areas == 0 || nonTown.MatchString(match[1]) || streetSuffix.MatchString(match[2]) {
+		return "", stop.FullName
+	}
+	return match[1], match[2]
+}
+
+// normalizePlatformCode returns "13" for "Gl.13".
+func normalizePlatformCode(code string) string {
+	return platformPrefix.ReplaceAllString(code, "$1")
+}
+
+// toSlug keeps the letters and digits of text, in lower case and without umlauts.
+func toSlug(text string) string {
+	return strings.Map(func(c rune) rune {
+		if unicode.IsLetter(c) || unicode.IsDigit(c) {
+			return c
+		}
+		return -1
+	}, slugLetters.Replace(strings.ToLower(text)))
+}
+
+// computeNameKey is equal for spellings such as "Dresden Hbf" and "Dresden, Hauptbahnhof".
+func computeNameKey(name string) string {
+	return abbreviations.Replace(toSlug(name))
+}
