@@ -19,7 +19,7 @@ func NewDate(year int, month time.Month, day int) Date {
 func ParseDate(text string) (Date, error) {
 	parsed, err := time.Parse("20060102", text)
 	if err != nil {
-		return 0, fmt.Errorf("%q is not a date of the form YYYYMMDD", text)
+		return 0, fmt.Errorf("%.80q is not a date of the form YYYYMMDD", text)
 	}
 	return NewDate(parsed.Date()), nil
 }

@@ -35,7 +35,7 @@ type Stop struct {
 // Route is a row of routes.txt with the name of its agency.
 type Route struct {
 	ID, ShortName, LongName string
-	Agency                  string
+	AgencyID, Agency        string
 	// Color is "RRGGBB" or empty.
 	Color string
 	Type  int

@@ -65,6 +65,7 @@ func (im *importer) readRoutes(ctx context.Context) error {
 				ID:        row.getID(id),
 				ShortName: row.getText(shortName),
 				LongName:  row.getText(longName),
+				AgencyID:  row.getString(agency),
 				Agency:    im.agencyNames[row.getRaw(agency)],
 				Color:     color,
 				Type:      row.getRequiredInt(routeType, math.MaxInt32),

@@ -13,9 +13,6 @@ import (
 )
 
 const (
-	// maxHours bounds a stop time. The longest trains of the national feed end near 39:00:00.
-	maxHours = 240
-
 	// Memory estimates for Options.MaxRetainedBytes, without the text.
 	dateBytes     = 8
 	smallRowBytes = 24
@@ -111,16 +108,11 @@ func (r *row) getTime(column column) int32 {
 	if text == "" {
 		return NoTime
 	}
-	hoursText, rest, _ := strings.Cut(text, ":")
-	minutesText, secondsText, _ := strings.Cut(rest, ":")
-	hours, hoursErr := strconv.ParseUint(hoursText, 10, 8)
-	minutes, minutesErr := strconv.ParseUint(minutesText, 10, 8)
-	seconds, secondsErr := strconv.ParseUint(secondsText, 10, 8)
-	if hoursErr != nil || minutesErr != nil || secondsErr != nil || len(rest) != len("MM:SS") || hours >= maxHours || minutes > 59 || seconds > 59 {
-		r.fail("%s %.80q is not a time of the form HH:MM:SS below %d hours", column.name, text, maxHours)
-		return NoTime
+	seconds, err := ParseTime(text)
+	if err != nil {
+		r.fail("%s %w", column.name, err)
 	}
-	return int32(hours*3600 + minutes*60 + seconds)
+	return seconds
 }
 
 // getPoint returns false if both fields are empty.

@@ -54,6 +54,9 @@ func (b *builder) buildLines() {
 			line.LongName, line.Agency = cmp.Or(line.LongName, route.LongName), cmp.Or(line.Agency, route.Agency)
 			line.Color = cmp.Or(line.Color, route.Color)
 			line.RouteIDs = append(line.RouteIDs, route.ID)
+			if !slices.Contains(line.AgencyIDs, route.AgencyID) {
+				line.AgencyIDs = append(line.AgencyIDs, route.AgencyID)
+			}
 			t.linesByRoute[route.ID], b.lineByRoute[routeIndex] = LineIndex(i), LineIndex(i)
 		}
 		line.Color = "#" + cmp.Or(line.Color, lineColors[line.ID], modeColors[line.Mode])

@@ -7,7 +7,7 @@ import (
 	"bimmel/server/internal/gtfs"
 )
 
-// expandTransferRules turns transfers.txt into rules between served platforms, keyed by TransferRule.From and
+// expandTransferRules turns transfers.txt into rules between platforms, keyed by TransferRule.From and
 // with the most specific rule first.
 func (b *builder) expandTransferRules() (map[PlatformIndex][]TransferRule, error) {
 	t := b.timetable
@@ -24,8 +24,8 @@ func (b *builder) expandTransferRules() (map[PlatformIndex][]TransferRule, error
 		if !hasFrom || !hasTo || transfer.Type >= gtfs.TransferInSeat {
 			continue
 		}
-		toPlatforms := t.findServedPlatforms(transfer.ToStopID)
-		for _, from := range t.findServedPlatforms(transfer.FromStopID) {
+		toPlatforms := t.findRulePlatforms(transfer.ToStopID)
+		for _, from := range t.findRulePlatforms(transfer.FromStopID) {
 			if ruleCount += len(toPlatforms); ruleCount > maxTransferCount {
 				return nil, errTooManyTransfers
 			}
@@ -73,18 +73,15 @@ func (t *Timetable) resolveRuleScope(tripID, routeID string) (TripIndex, LineInd
 	return AnyTrip, AnyLine, true
 }
 
-// findServedPlatforms resolves the ID of a platform or of a station.
-func (t *Timetable) findServedPlatforms(feedID string) []PlatformIndex {
-	if platform, ok := t.FindPlatform(feedID); ok && len(t.Platforms[platform].Visits) > 0 {
+// findRulePlatforms resolves the ID of a platform or of a station.
+func (t *Timetable) findRulePlatforms(feedID string) []PlatformIndex {
+	if platform, ok := t.FindPlatform(feedID); ok {
 		return []PlatformIndex{platform}
 	}
-	stop, ok := t.stopsByID[feedID]
-	if !ok {
-		return nil
+	if stop, ok := t.stopsByID[feedID]; ok {
+		return t.Stops[stop].Platforms
 	}
-	return slices.DeleteFunc(slices.Clone(t.Stops[stop].Platforms), func(platform PlatformIndex) bool {
-		return len(t.Platforms[platform].Visits) == 0
-	})
+	return nil
 }
 
 func (t *Timetable) computeRuleTransfer(transfer *gtfs.Transfer, from, to PlatformIndex) int32 {

@@ -20,7 +20,8 @@ const maxTransferCount = 5_000_000
 
 var errTooManyTransfers = fmt.Errorf("stops.txt and transfers.txt: the platforms need more than the limit of %d transfers", maxTransferCount)
 
-// buildTransfers creates the transfer rules, and the footpaths between served platforms.
+// buildTransfers creates the transfer rules, and the footpaths. Platforms without scheduled service get
+// footpaths too, because real-time data may move a trip there.
 func (b *builder) buildTransfers() error {
 	t := b.timetable
 	rulesByPlatform, err := b.expandTransferRules()
@@ -30,11 +31,7 @@ func (b *builder) buildTransfers() error {
 	t.transferRules = map[PlatformIndex][]TransferRule{}
 	footpathCount := 0
 	for i := range t.Platforms {
-		from, platform := PlatformIndex(i), &t.Platforms[i]
-		platform.MinTransfer = samePlatformTransfer
-		if len(platform.Visits) == 0 {
-			continue
-		}
+		from := PlatformIndex(i)
 		minTransfers := t.computeDefaultTransfers(from)
 		// In reverse order, the most specific rule is applied last.
 		for _, rule := range slices.Backward(rulesByPlatform[from]) {
@@ -68,14 +65,14 @@ func (t *Timetable) addFootpaths(from PlatformIndex, minTransfers map[PlatformIn
 	}
 }
 
-// computeDefaultTransfers covers the served platforms of the same stop, and those within walking distance.
+// computeDefaultTransfers covers the platforms of the same stop, and those within walking distance.
 func (t *Timetable) computeDefaultTransfers(from PlatformIndex) map[PlatformIndex]int32 {
 	minTransfers := map[PlatformIndex]int32{}
-	for to := range t.FindPlatformsWithin(t.Platforms[from].Position, geo.MaxTransferMeters) {
-		minTransfers[to] = t.computeDefaultTransfer(from, to)
+	for to := range t.platformIndex.FindWithin(t.Platforms[from].Position, geo.MaxTransferMeters) {
+		minTransfers[PlatformIndex(to)] = t.computeDefaultTransfer(from, PlatformIndex(to))
 	}
 	for _, to := range t.StopOf(from).Platforms {
-		if _, exists := minTransfers[to]; !exists && len(t.Platforms[to].Visits) > 0 {
+		if _, exists := minTransfers[to]; !exists {
 			minTransfers[to] = t.computeDefaultTransfer(from, to)
 		}
 	}

@@ -34,8 +34,8 @@ type Line struct {
 	// Areas holds the areas of the line's stops.
 	Areas    AreaSet
 	Patterns []PatternIndex
-	// RouteIDs holds the feed's route_id values.
-	RouteIDs []string
+	// RouteIDs and AgencyIDs hold the feed's route_id and agency_id values.
+	RouteIDs, AgencyIDs []string
 }
 
 // IsShownIn reports whether the line belongs to the content of area: its own lines and all trains.

@@ -34,31 +34,44 @@ func (t *Timetable) TransferRulesFrom(platform PlatformIndex) []TransferRule {
 	return t.transferRules[platform]
 }
 
-// FindMinTransfer returns the minimum time in seconds to change from fromTrip at platform from to toTrip at
-// platform to. It returns false if that transfer is forbidden or has no footpath.
+// TransferEnd is the arriving or the departing side of a transfer. No rule for a trip matches AnyTrip, and no
+// rule for a line matches AnyLine.
+type TransferEnd struct {
+	Platform PlatformIndex
+	Trip     TripIndex
+	Line     LineIndex
+}
+
+// FindMinTransfer is FindMinTransferBetween for two scheduled trips.
 func (t *Timetable) FindMinTransfer(fromTrip TripIndex, from PlatformIndex, toTrip TripIndex, to PlatformIndex) (int32, bool) {
-	for _, rule := range t.transferRules[from] {
-		if rule.To == to && t.matchesTrip(fromTrip, rule.FromTrip, rule.FromLine) && t.matchesTrip(toTrip, rule.ToTrip, rule.ToLine) {
+	return t.FindMinTransferBetween(
+		TransferEnd{Platform: from, Trip: fromTrip, Line: t.PatternOf(fromTrip).Line},
+		TransferEnd{Platform: to, Trip: toTrip, Line: t.PatternOf(toTrip).Line},
+	)
+}
+
+// FindMinTransferBetween returns the minimum time in seconds from the arrival to the departure. It returns
+// false if the transfer is forbidden or has no footpath.
+func (t *Timetable) FindMinTransferBetween(from, to TransferEnd) (int32, bool) {
+	for _, rule := range t.transferRules[from.Platform] {
+		if rule.To == to.Platform && from.matches(rule.FromTrip, rule.FromLine) && to.matches(rule.ToTrip, rule.ToLine) {
 			return rule.MinTransfer, rule.MinTransfer != TransferForbidden
 		}
 	}
-	platform := &t.Platforms[from]
-	if from == to {
+	platform := &t.Platforms[from.Platform]
+	if from.Platform == to.Platform {
 		return platform.MinTransfer, platform.MinTransfer != TransferForbidden
 	}
 	for _, footpath := range platform.Footpaths {
-		if footpath.Platform == to {
+		if footpath.Platform == to.Platform {
 			return footpath.MinTransfer, true
 		}
 	}
 	return TransferForbidden, false
 }
 
-func (t *Timetable) matchesTrip(trip, ruleTrip TripIndex, ruleLine LineIndex) bool {
-	if ruleTrip != AnyTrip {
-		return ruleTrip == trip
-	}
-	return ruleLine == AnyLine || ruleLine == t.PatternOf(trip).Line
+func (e TransferEnd) matches(ruleTrip TripIndex, ruleLine LineIndex) bool {
+	return (ruleTrip == AnyTrip || ruleTrip == e.Trip) && (ruleLine == AnyLine || ruleLine == e.Line)
 }
 
 // NextTrips returns the trips that the vehicle continues as after the last stop of trip, with riders staying
