@@ -37,8 +37,9 @@ type attemptCounter struct {
 	ExpiresAt    time.Time
 }
 
+// @key must not follow a parenthesis, where GORM would expand its bytes into a list.
 const incrementCounterQuery = `
-	INSERT INTO attempt_counters AS counter (key, attempt_count, expires_at) VALUES (@key, 1, @expires_at)
+	INSERT INTO attempt_counters AS counter (attempt_count, expires_at, key) VALUES (1, @expires_at, @key)
 	ON CONFLICT (key) DO UPDATE SET
 		attempt_count = CASE WHEN counter.expires_at > @now THEN counter.attempt_count + 1 ELSE 1 END,
 		expires_at = CASE WHEN counter.expires_at > @now THEN counter.expires_at ELSE excluded.expires_at END
