@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { PhoneAdapters } from '@/platform/phone-adapters';
+
+import { PreviewDateTimePicker } from './preview-date-time-picker';
+
+/** Browser replacements for the adapters that need a phone. */
+export function createPreviewAdapters(): PhoneAdapters {
+  return {
+    fileStorage: AsyncStorage,
+    DateTimePicker: PreviewDateTimePicker,
+    setSystemAppearance: (_scheme, backgroundColor) => {
+      document.body.style.backgroundColor = backgroundColor;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStore } from 'zustand';
+
+import { systemClock } from '@/core/time/clock';
+import type { Adapters } from '@/services';
+
+import { STOP_INDEX } from '../fakes/api-fixtures';
+import { createMemoryStorage } from '../fakes/memory-storage';
+import { PreviewDateTimePicker } from '../preview/preview-date-time-picker';
+
+export function createLocationProvider(position = null) {
+  const getPermission = async () => (position ? 'granted' : 'denied');
+  return {
+    getPermission,
+    requestPermission: jest.fn(getPermission),
+    getPosition: async () => position,
+    openSettings: jest.fn(),
+  };
+}
+
+export function createTestAdapters(): Adapters {
+  return {
+    apiUrl: 'https://api.test',
+    appVersion: '1.0.0',
+    clock: systemClock,
+    storage: createMemoryStorage(),
+    fileStorage: createMemoryStorage(),
+    deviceStatus: createStore(() => ({ isOnline: true, isForeground: true })),
+    deviceLanguageCodes: ['en'],
+    locationProvider: createLocationProvider(),
+    DateTimePicker: PreviewDateTimePicker,
+    createId: randomUUID,
+    playHapticFeedback: jest.fn(),
+    openUrl: jest.fn(),
+    setSystemAppearance: jest.fn(),
+    loadBundledStopIndex: () => STOP_INDEX,
+  };
+}

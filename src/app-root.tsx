@@ -1,0 +1,39 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import type { Services } from './services';
+import { ServicesProvider } from './services-provider';
+
+const routes = require.context('./app', true, /(?<!\.test)\.tsx$/);
+
+interface Props {
+  readonly services: Promise<Services>;
+  /** Rendered above every route. */
+  readonly children?: ReactNode;
+}
+
+/** The app. The splash screen stays until services and fonts are loaded. */
+export function AppRoot({ services, children }: Props): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    Inter_700Bold,
+  });
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <ServicesProvider services={use(services)}>
+        <ExpoRoot context={routes} />
+        {children}
+      </ServicesProvider>
+    </GestureHandlerRootView>
+  );
+}

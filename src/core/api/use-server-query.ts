@@ -1,0 +1,121 @@
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+} from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { createContext, useContext } from 'react';
+
+import { useIsOnline } from '@/core/device/device-status';
+import { useIsScreenFocused } from '@/core/navigation/screen-focus';
+import { useCoreServices } from '@/core/services/core-services';
+import { useNowSelector } from '@/core/time/use-now';
+
+import type { ApiClient, ApiResult } from './api-client';
+import type { ApiFailure, ApiFailureKind } from './api-failure';
+
+export const POLL_INTERVAL_MS = 30_000;
+
+const FREE_CACHE_LIFETIME_MS = 10 * millisecondsInMinute;
+const LIVE_DATA_LIFETIME_MS = 2 * millisecondsInMinute;
+
+/** True when the user may see cached responses older than ten minutes. */
+export const KeepsOldDataContext = createContext(false);
+
+/** What the query cache holds. `fetchedAt` comes from the injected clock. */
+export interface CachedResponse<T> {
+  readonly body: T;
+  readonly fetchedAt: number;
+}
+
+type ServerStatus<T> =
+  | { readonly status: 'loading'; readonly data: undefined }
+  | { readonly status: 'ready'; readonly data: T }
+  | { readonly status: ApiFailureKind; readonly data: T | undefined };
+
+export type ServerState<T> = ServerStatus<T> & {
+  /** When `data` arrived, in epoch milliseconds. */
+  readonly updatedAt: number | undefined;
+  readonly failure: ApiFailure | undefined;
+  /** The real-time values in `data` may be outdated; hide the live mark. */
+  readonly isStale: boolean;
+  /** `data` belongs to the previous query key. */
+  readonly isPlaceholder: boolean;
+  readonly refetch: () => Promise<unknown>;
+};
+
+export interface ServerQueryOptions<T> {
+  readonly queryKey: QueryKey;
+  readonly request: (api: ApiClient, signal: AbortSignal) => ApiResult<T>;
+  readonly enabled?: boolean;
+  /** Polling pauses in the background and behind another screen. */
+  readonly pollIntervalMs?: number;
+  /** How long a response is reused without a new request. */
+  readonly staleTimeMs?: number;
+  /** Keeps the response across restarts. Only for small responses. */
+  readonly persist?: boolean;
+  /** Exempts data without times, such as shapes, from the ten-minute limit. */
+  readonly neverExpires?: boolean;
+  /** Keeps the previous key's data while the new key loads. */
+  readonly keepsPreviousData?: boolean;
+}
+
+function resolveStatus<T>(
+  data: T | undefined,
+  failureKind: ApiFailureKind | undefined
+): ServerStatus<T> {
+  if (failureKind) return { status: failureKind, data };
+  return data === undefined
+    ? { status: 'loading', data: undefined }
+    : { status: 'ready', data };
+}
+
+/** Reads from the server. A failure keeps the last data for as long as it may be shown. */
+export function useServerQuery<T>(
+  options: ServerQueryOptions<T>
+): ServerState<T> {
+  const { api, clock } = useCoreServices();
+  const isOnline = useIsOnline();
+  const keepsOldData = useContext(KeepsOldDataContext) || options.neverExpires;
+
+  const query = useQuery<CachedResponse<T>, ApiFailure>({
+    queryKey: options.queryKey,
+    queryFn: async ({ signal }) => {
+      const result = await options.request(api, signal);
+      if (result.isErr()) throw result.error;
+      return { body: result.value, fetchedAt: clock.now() };
+    },
+    enabled: options.enabled ?? true,
+    subscribed: useIsScreenFocused(),
+    refetchInterval: options.pollIntervalMs,
+    staleTime: options.staleTimeMs ?? 0,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+    meta: { persist: options.persist },
+  });
+
+  const fetchedAt = query.data?.fetchedAt ?? Infinity;
+  const isOld = useNowSelector(
+    (now) => now - fetchedAt > LIVE_DATA_LIFETIME_MS
+  );
+  const isExpired = useNowSelector(
+    (now) => now - fetchedAt > FREE_CACHE_LIFETIME_MS
+  );
+
+  // An error from before the mount says nothing about the request under way.
+  const failure = (query.isFetchedAfterMount && query.error) || undefined;
+  const failureKind = isOnline ? failure?.kind : 'offline';
+  const isHidden =
+    isExpired &&
+    !keepsOldData &&
+    (failureKind !== undefined || query.isFetching);
+  const response = isHidden ? undefined : query.data;
+
+  return {
+    ...resolveStatus(response?.body, failureKind),
+    updatedAt: response?.fetchedAt,
+    failure,
+    isStale: isOld || failureKind !== undefined,
+    isPlaceholder: query.isPlaceholderData,
+    refetch: query.refetch,
+  };
+}

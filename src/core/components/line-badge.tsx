@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import type { Line, Mode } from '@/core/api/types';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  getReadableTextColor,
+  opacities,
+  radii,
+  spacing,
+} from '@/core/theme';
+
+import { Text } from './text';
+
+const SIZES = {
+  small: { minWidth: 34, height: 22, fontSize: 12 },
+  medium: { minWidth: 46, height: 28, fontSize: 14 },
+  large: { minWidth: 46, height: 36, fontSize: 15 },
+} as const;
+
+const TRAIN_CORNER_RADIUS = 4;
+
+/** Returns the corner radius that marks a mode: trains square, buses and S-Bahn pills. */
+export function getBadgeRadius(mode: Mode, height: number): number {
+  switch (mode) {
+    case 'regional_rail':
+    case 'long_distance_rail':
+      return TRAIN_CORNER_RADIUS;
+    case 'bus':
+    case 'coach':
+    case 'suburban_rail':
+      return height / 2;
+    default:
+      return radii.badge;
+  }
+}
+
+interface Props {
+  readonly line: Pick<Line, 'shortName' | 'mode' | 'color'>;
+  /** Replaces the line's name, as a train number does. */
+  readonly label?: string;
+  readonly size?: keyof typeof SIZES;
+  readonly dimmed?: boolean;
+}
+
+export function LineBadge({
+  line,
+  label = line.shortName,
+  size = 'medium',
+  dimmed,
+}: Props): ReactElement {
+  const scale = Math.min(
+    Math.max(useWindowDimensions().fontScale, 1),
+    COMPACT_FONT_SCALE_LIMIT
+  );
+  const height = SIZES[size].height * scale;
+  const fontSize = SIZES[size].fontSize * scale;
+  return (
+    <View
+      style={[
+        styles.badge,
+        { height, minWidth: SIZES[size].minWidth * scale },
+        dimmed && styles.dimmed,
+      ]}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Rect
+            width="100%"
+            height="100%"
+            rx={getBadgeRadius(line.mode, height)}
+            fill={line.color}
+          />
+        </Svg>
+      </View>
+      <Text
+        weight="bold"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{
+          fontSize,
+          lineHeight: height,
+          color: getReadableTextColor(line.color),
+        }}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: 120,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs + 1,
+  },
+  dimmed: { opacity: opacities.disabled },
+});

@@ -1,0 +1,108 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  type ScrollViewInstance,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, sizes, spacing, useColors } from '@/core/theme';
+
+import { useBottomInset } from './tab-bar';
+
+interface Props {
+  /** Stays above the content. */
+  readonly header?: ReactNode;
+  /** Stays below the content, for the main action. */
+  readonly footer?: ReactNode;
+  readonly children?: ReactNode;
+  /** Pass `false` when the content scrolls itself. */
+  readonly scrollable?: boolean;
+  /** Enables pull to refresh. */
+  readonly onRefresh?: () => Promise<unknown>;
+  readonly maxWidth?: number;
+  readonly scrollRef?: Ref<ScrollViewInstance>;
+}
+
+/** A centred column that stays clear of system bars, tab bar and keyboard. */
+export function Screen({
+  header,
+  footer,
+  children,
+  scrollable = true,
+  onRefresh,
+  maxWidth = sizes.contentMaxWidth,
+  scrollRef,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: useBottomInset() + spacing.lg };
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const column = [styles.column, { maxWidth }];
+
+  async function refreshContent(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh?.();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.screen,
+        {
+          paddingTop: top + spacing.md,
+          paddingLeft: left,
+          paddingRight: right,
+        },
+      ]}
+    >
+      {header && <View style={[column, styles.header]}>{header}</View>}
+      {scrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            column,
+            styles.scrollContent,
+            footer ? styles.header : bottomPadding,
+          ]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={refreshContent}
+                tintColor={colors.textMuted}
+              />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fixedContent]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[column, styles.footer, bottomPadding]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    width: '100%',
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  header: { paddingBottom: spacing.md },
+  scrollContent: { flexGrow: 1 },
+  fixedContent: { flex: 1 },
+  footer: { paddingTop: spacing.sm, gap: spacing.xs },
+}));

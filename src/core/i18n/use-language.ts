@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Language, selectLanguage } from './languages';
+
+export function useLanguage(): Language {
+  return selectLanguage([useTranslation().i18n.language]);
+}

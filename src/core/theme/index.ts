@@ -1,0 +1,4 @@
+export * from './color-scheme';
+export * from './contrast';
+export * from './tokens';
+export * from './use-wide-layout';

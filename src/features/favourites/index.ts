@@ -1,0 +1,16 @@
+export type {
+  FavouritesState,
+  FavouritesStore,
+  FavouriteStop,
+} from './data/favourites-store';
+export {
+  type Favourite,
+  favouriteSchema,
+  listFavourites,
+} from './domain/favourite';
+export { StarButton } from './presentation/star-button';
+export {
+  useFavourite,
+  useFavouriteActions,
+  useFavourites,
+} from './presentation/use-favourites';

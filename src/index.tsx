@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from './app-root';
+import { systemClock } from './core/time/clock';
+import { createCommonAdapters } from './platform/common-adapters';
+import { createPhoneAdapters } from './platform/phone-adapters';
+import { createServices } from './services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL is not set.');
+}
+
+const services = createServices({
+  ...createCommonAdapters(),
+  ...createPhoneAdapters(),
+  apiUrl,
+  clock: systemClock,
+  loadBundledStopIndex: () => require('@/assets/stop-index.json'),
+});
+
+registerRootComponent(() => <AppRoot services={services} />);

@@ -1,0 +1,44 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { Context, ReactElement, ReactNode } from 'react';
+
+import { CoreProvider } from '@/core/services/core-provider';
+import { FavouritesContext } from '@/features/favourites/presentation/use-favourites';
+import { OnboardingContext } from '@/features/onboarding/presentation/onboarding-context';
+import { AppearanceProvider } from '@/features/settings/presentation/appearance-provider';
+import { SettingsContext } from '@/features/settings/presentation/use-settings';
+import { StopsContext } from '@/features/stops/presentation/use-stops';
+
+import type { Services } from './services';
+
+type Wrapper = (children: ReactNode) => ReactElement;
+
+function provideValue<T>(ServiceContext: Context<T | null>, value: T): Wrapper {
+  return function wrapChildren(children) {
+    return <ServiceContext value={value}>{children}</ServiceContext>;
+  };
+}
+
+interface Props {
+  readonly services: Services;
+  readonly children: ReactNode;
+}
+
+/** Hands each feature its part of the dependency graph. */
+export function ServicesProvider({ services, children }: Props): ReactElement {
+  const featureProviders = [
+    provideValue(SettingsContext, services.settings),
+    provideValue(FavouritesContext, services.favourites),
+    provideValue(OnboardingContext, services.onboarding),
+    provideValue(StopsContext, services.stops),
+  ];
+  const content = (
+    <AppearanceProvider>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </AppearanceProvider>
+  );
+  return (
+    <CoreProvider services={services.core}>
+      {featureProviders.reduceRight((inner, wrap) => wrap(inner), content)}
+    </CoreProvider>
+  );
+}

@@ -1,0 +1,53 @@
+import { selectLanguage } from '@/core/i18n/languages';
+import type { CoreAdapters, CoreServices } from '@/core/services/core-services';
+import { createCoreServices } from '@/core/services/create-core-services';
+import {
+  createFavouritesStore,
+  type FavouritesStore,
+} from '@/features/favourites/data/favourites-store';
+import {
+  createOnboardingStore,
+  type OnboardingStore,
+} from '@/features/onboarding/data/onboarding-store';
+import {
+  createSettingsStore,
+  type SettingsStore,
+} from '@/features/settings/data/settings-store';
+import { createRecentStopsStore } from '@/features/stops/data/recent-stops-store';
+import { createStopCatalogStore } from '@/features/stops/data/stop-catalog-store';
+import type { StopServices } from '@/features/stops/presentation/use-stops';
+
+/** Everything that differs between a release, the dev entry point and tests. */
+export interface Adapters extends CoreAdapters {
+  readonly loadBundledStopIndex: () => unknown;
+}
+
+export interface Services {
+  readonly core: CoreServices;
+  readonly settings: SettingsStore;
+  readonly favourites: FavouritesStore;
+  readonly onboarding: OnboardingStore;
+  readonly stops: StopServices;
+}
+
+/** Builds the dependency graph. Stored state is loaded when the promise resolves. */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const core = await createCoreServices(adapters);
+  const createTimestamp = (): string => new Date().toISOString();
+
+  const settings = await createSettingsStore({
+    storage: core.storage,
+    defaultLanguage: selectLanguage(core.deviceLanguageCodes),
+    createTimestamp,
+  });
+  await core.i18n.changeLanguage(settings.getState().settings.language);
+
+  const favourites = await createFavouritesStore({ ...core, createTimestamp });
+  const onboarding = await createOnboardingStore(core.storage);
+  const stops = {
+    catalogStore: createStopCatalogStore({ ...adapters, api: core.api }),
+    recentStopsStore: await createRecentStopsStore(core.storage),
+  };
+
+  return { core, settings, favourites, onboarding, stops };
+}
