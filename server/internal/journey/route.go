@@ -1,0 +1,116 @@
+package journey
+
+import (
+	"sort"
+
+	"bimmel/server/internal/timetable"
+)
+
+// direction is the direction of time in a search. A backward search sees a mirror image of the network: times
+// are negated, stops and runs are in reverse order, and arrivals and departures swap. RAPTOR needs no other change.
+type direction int
+
+const (
+	forward direction = iota
+	backward
+	directionCount
+)
+
+func (d direction) reverse() direction {
+	return backward - d
+}
+
+// convertTime converts a network time to the time of a search in direction d, or back.
+func (d direction) convertTime(time int32) int32 {
+	if d == backward {
+		return -time
+	}
+	return time
+}
+
+// convertIndex converts an index among count stops or runs to that of a search in direction d, or back.
+func (d direction) convertIndex(index, count int) int {
+	if d == backward {
+		return count - 1 - index
+	}
+	return index
+}
+
+// route is a sequence of stops and the runs that serve it.
+// Invariant: runs are ordered by time, and no run overtakes another.
+type route struct {
+	stops []routeStop
+	runs  []routeRun
+}
+
+type routeStop struct {
+	node nodeIndex
+	// canEnter is "can board" for forward and "can alight" for backward.
+	canEnter        [directionCount]bool
+	isTicketCovered bool
+}
+
+// routeRun is what RAPTOR calls a trip: one vehicle on one date, at its expected times. It spans several trips of the
+// timetable where riders stay seated.
+type routeRun struct {
+	// stopTimes is parallel to route.stops. Adding offset gives network times.
+	stopTimes []timetable.StopTime
+	offset    int32
+	trips     []tripKey
+}
+
+func (r *routeRun) getArrival(position int) int32 {
+	return r.offset + r.stopTimes[position].Arrival
+}
+
+func (r *routeRun) getDeparture(position int) int32 {
+	return r.offset + r.stopTimes[position].Departure
+}
+
+// getEntryTime returns the search time at which a search in direction d enters the run at position.
+func (r *routeRun) getEntryTime(d direction, position int) int32 {
+	if d == backward {
+		return -r.getArrival(position)
+	}
+	return r.getDeparture(position)
+}
+
+// getExitTime returns the search time at which a search in direction d leaves the run at position.
+func (r *routeRun) getExitTime(d direction, position int) int32 {
+	if d == backward {
+		return -r.getDeparture(position)
+	}
+	return r.getArrival(position)
+}
+
+// precedes reports whether r is nowhere later than other.
+func (r *routeRun) precedes(other *routeRun) bool {
+	for position := range r.stopTimes {
+		if r.getArrival(position) > other.getArrival(position) || r.getDeparture(position) > other.getDeparture(position) {
+			return false
+		}
+	}
+	return true
+}
+
+// getRun returns the run with the given rank, which is its index in the order of direction d.
+func (r *route) getRun(d direction, rank int) *routeRun {
+	return &r.runs[d.convertIndex(rank, len(r.runs))]
+}
+
+// findEarliestRun returns the lowest rank below limit whose run can be entered at position from time on.
+// It returns limit if there is none.
+func (r *route) findEarliestRun(d direction, position int, time int32, limit int) int {
+	// Most calls find that the run before the current one has already left.
+	if limit == 0 || r.getRun(d, limit-1).getEntryTime(d, position) < time {
+		return limit
+	}
+	return sort.Search(limit-1, func(rank int) bool { return r.getRun(d, rank).getEntryTime(d, position) >= time })
+}
+
+// ride is the part of a run between two positions of its route, in the direction of travel.
+type ride struct {
+	route         *route
+	run           *routeRun
+	board, alight int
+}

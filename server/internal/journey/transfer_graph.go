@@ -1,0 +1,109 @@
+package journey
+
+import (
+	"slices"
+
+	"bimmel/server/internal/timetable"
+)
+
+// nodeIndex identifies what RAPTOR calls a stop. Node i is platform i. Further nodes stand for one trip or one
+// line at a platform where transfers.txt has a rule for it, so that a transfer time depends only on its two nodes.
+type nodeIndex int32
+
+// transfer is a footpath in RAPTOR's terms. A change on one platform is a transfer from a node to itself.
+type transfer struct {
+	node    nodeIndex
+	seconds int32
+}
+
+// transferGraph holds the nodes and transfers of one timetable. It is immutable.
+type transferGraph struct {
+	timetable *timetable.Timetable
+	nodes     []timetable.TransferEnd
+	// transfers holds the outgoing transfers of each node for forward, and the incoming ones for backward.
+	transfers [directionCount][][]transfer
+
+	ruleNodes           map[timetable.TransferEnd]nodeIndex
+	ruleNodesByPlatform map[timetable.PlatformIndex][]nodeIndex
+	hasTripRule         []bool
+}
+
+func buildTransferGraph(tt *timetable.Timetable) *transferGraph {
+	graph := &transferGraph{
+		timetable:           tt,
+		ruleNodes:           map[timetable.TransferEnd]nodeIndex{},
+		ruleNodesByPlatform: map[timetable.PlatformIndex][]nodeIndex{},
+		hasTripRule:         make([]bool, len(tt.Trips)),
+	}
+	for platform := range timetable.PlatformIndex(len(tt.Platforms)) {
+		graph.nodes = append(graph.nodes, timetable.TransferEnd{Platform: platform, Trip: timetable.AnyTrip, Line: timetable.AnyLine})
+	}
+	for platform := range timetable.PlatformIndex(len(tt.Platforms)) {
+		for _, rule := range tt.TransferRulesFrom(platform) {
+			graph.addRuleNode(timetable.TransferEnd{Platform: rule.From, Trip: rule.FromTrip, Line: rule.FromLine})
+			graph.addRuleNode(timetable.TransferEnd{Platform: rule.To, Trip: rule.ToTrip, Line: rule.ToLine})
+		}
+	}
+	for direction := range graph.transfers {
+		graph.transfers[direction] = make([][]transfer, len(graph.nodes))
+	}
+	for platform := range timetable.PlatformIndex(len(tt.Platforms)) {
+		graph.addTransfersFrom(platform)
+	}
+	return graph
+}
+
+func (g *transferGraph) addRuleNode(end timetable.TransferEnd) {
+	if end.Trip != timetable.AnyTrip {
+		end.Line = g.timetable.PatternOf(end.Trip).Line
+		g.hasTripRule[end.Trip] = true
+	}
+	if _, exists := g.ruleNodes[end]; exists || end.Line == timetable.AnyLine {
+		return
+	}
+	node := nodeIndex(len(g.nodes))
+	g.nodes = append(g.nodes, end)
+	g.ruleNodes[end] = node
+	g.ruleNodesByPlatform[end.Platform] = append(g.ruleNodesByPlatform[end.Platform], node)
+}
+
+func (g *transferGraph) addTransfersFrom(platform timetable.PlatformIndex) {
+	targets := g.appendNodes(nil, platform)
+	for _, footpath := range g.timetable.Platforms[platform].Footpaths {
+		targets = g.appendNodes(targets, footpath.Platform)
+	}
+	for _, rule := range g.timetable.TransferRulesFrom(platform) {
+		if !slices.Contains(targets, nodeIndex(rule.To)) {
+			targets = g.appendNodes(targets, rule.To)
+		}
+	}
+	for _, from := range g.appendNodes(nil, platform) {
+		for _, to := range targets {
+			if seconds, ok := g.timetable.FindMinTransferBetween(g.nodes[from], g.nodes[to]); ok {
+				g.transfers[forward][from] = append(g.transfers[forward][from], transfer{node: to, seconds: seconds})
+				g.transfers[backward][to] = append(g.transfers[backward][to], transfer{node: from, seconds: seconds})
+			}
+		}
+	}
+}
+
+// appendNodes appends every node of platform to nodes.
+func (g *transferGraph) appendNodes(nodes []nodeIndex, platform timetable.PlatformIndex) []nodeIndex {
+	return append(append(nodes, nodeIndex(platform)), g.ruleNodesByPlatform[platform]...)
+}
+
+// findNode returns the most specific node for a trip at a platform.
+func (g *transferGraph) findNode(end timetable.TransferEnd) nodeIndex {
+	if node, ok := g.ruleNodes[end]; ok {
+		return node
+	}
+	end.Trip = timetable.AnyTrip
+	if node, ok := g.ruleNodes[end]; ok {
+		return node
+	}
+	return nodeIndex(end.Platform)
+}
+
+func (g *transferGraph) getStop(node nodeIndex) timetable.StopIndex {
+	return g.timetable.Platforms[g.nodes[node].Platform].Stop
+}
