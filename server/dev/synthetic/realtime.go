@@ -33,7 +33,8 @@ func (n *Network) WriteRealtimeFeed(output io.Writer) error {
 	}
 	random := rand.New(rand.NewPCG(n.options.Seed, 1))
 	for _, trip := range n.selectReportedTrips() {
-		entity := &gtfsrt.FeedEntity{Id: new(strconv.Itoa(trip.id)), TripUpdate: n.generateTripUpdate(trip, random)}
+		entityID := gtfszip.FormatDate(n.date) + "_" + gtfszip.Seconds(trip.start).String() + "_" + strconv.Itoa(trip.id)
+		entity := &gtfsrt.FeedEntity{Id: &entityID, TripUpdate: n.generateTripUpdate(trip, random)}
 		if err := writeMessage(buffered, &gtfsrt.FeedMessage{Entity: []*gtfsrt.FeedEntity{entity}}); err != nil {
 			return err
 		}
@@ -73,6 +74,7 @@ func (n *Network) generateTripUpdate(trip trip, random *rand.Rand) *gtfsrt.TripU
 		StartDate: new(gtfszip.FormatDate(n.date)),
 		StartTime: new(gtfszip.Seconds(trip.start).String()),
 	}}
+	update.Timestamp = new(uint64(n.options.Time.Unix()))
 	if random.IntN(100) == 0 {
 		update.Trip.ScheduleRelationship = gtfsrt.TripDescriptor_CANCELED.Enum()
 		return update
