@@ -51,6 +51,7 @@ func Build(feed *gtfs.Feed) (*Timetable, error) {
 	b.indexFeedTrips()
 	b.indexCalls()
 	b.buildCalendar()
+	b.countDailyCalls()
 	b.linkTrips()
 	if err := b.buildTransfers(); err != nil {
 		return nil, err

@@ -99,3 +99,32 @@ func (b *builder) buildCalendar() {
 		t.calendar[day] = serviceDay{start: computeDayStart(t.FirstDate+Date(day), t.Location), services: services}
 	}
 }
+
+// countDailyCalls looks for the busiest date in the first year only, which bounds the work.
+func (b *builder) countDailyCalls() {
+	t := b.timetable
+	tripCounts := make([]int, len(b.dateSets))
+	for i := range t.Trips {
+		tripCounts[t.Trips[i].Service]++
+	}
+	var busiest ServiceSet
+	busiestTripCount := 0
+	for _, day := range t.calendar[:min(len(t.calendar), 366)] {
+		tripCount := 0
+		for service, count := range tripCounts {
+			if day.services.Contains(ServiceIndex(service)) {
+				tripCount += count
+			}
+		}
+		if tripCount > busiestTripCount {
+			busiest, busiestTripCount = day.services, tripCount
+		}
+	}
+	for i := range t.Stops {
+		for _, call := range t.Stops[i].Calls {
+			if busiest.Contains(call.Service) {
+				t.Stops[i].DailyCallCount++
+			}
+		}
+	}
+}

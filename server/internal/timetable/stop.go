@@ -30,6 +30,8 @@ type Stop struct {
 	Lines []LineIndex
 	// Calls holds every scheduled call at the stop's platforms, ordered by departure time.
 	Calls []Call
+	// DailyCallCount is the number of calls on the timetable's busiest date.
+	DailyCallCount int32
 	// MaxDwell is the longest time in seconds between the arrival and the departure of one call.
 	MaxDwell int32
 }
