@@ -26,7 +26,9 @@ type Sources struct {
 
 // MatchCounts holds the number of records of each source that belong to a stop of the timetable.
 type MatchCounts struct {
-	Boarding, Stations, Facilities int
+	Boarding, Facilities int
+	// StaDa covers all of Germany, so its match is counted from the side of the region's railway stops.
+	RailStops, MatchedRailStops int
 }
 
 // Build joins sources to the stops of tt. For a platform, Dresden's layer wins over StaDa, and StaDa over GTFS.
@@ -41,12 +43,28 @@ func Build(tt *timetable.Timetable, sources Sources) (*Index, MatchCounts) {
 		index.platforms[platform] = convertWheelchair(tt.Platforms[platform].Wheelchair)
 	}
 	stopsByStation := matchStations(tt, sources.Stations)
-	counts := MatchCounts{Stations: len(stopsByStation)}
 	index.applyStations(tt, sources, stopsByStation)
+	counts := countRailStops(tt, stopsByStation)
 	counts.Boarding = index.applyBoarding(tt, sources)
 	counts.Facilities = index.applyFacilities(sources, stopsByStation)
 	index.summarizeStops(tt)
 	return index, counts
+}
+
+func countRailStops(tt *timetable.Timetable, stopsByStation map[int][]timetable.StopIndex) (counts MatchCounts) {
+	for index := range tt.Stops {
+		if stop := &tt.Stops[index]; stop.IsRailStation && stop.IsInRegion {
+			counts.RailStops++
+		}
+	}
+	for _, stops := range stopsByStation {
+		for _, stop := range stops {
+			if tt.Stops[stop].IsInRegion {
+				counts.MatchedRailStops++
+			}
+		}
+	}
+	return counts
 }
 
 func convertWheelchair(wheelchair timetable.Wheelchair) StepFree {

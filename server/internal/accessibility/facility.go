@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
 )
 
@@ -42,6 +43,15 @@ func ParseFacilities(body []byte) ([]Facility, error) {
 		return nil, errors.New("parse FaSta facilities: response has no lift")
 	}
 	return facilities, nil
+}
+
+// MarkUnknown returns a copy of facilities in which every state is LiftUnknown.
+func MarkUnknown(facilities []Facility) []Facility {
+	marked := slices.Clone(facilities)
+	for index := range marked {
+		marked[index].State = LiftUnknown
+	}
+	return marked
 }
 
 func convertLiftState(state string) LiftState {
