@@ -3,10 +3,10 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/testing/**'];
 
 const DEV_IMPORTS = {
-  regex: '(^|/)dev/',
+  regex: '(^|/|@)dev/',
   message: 'src/ must work with dev/ deleted.',
 };
 const PLATFORM_IMPORTS = {
