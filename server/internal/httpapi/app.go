@@ -59,6 +59,9 @@ func NewApp(server *Server, options AppOptions) (*fiber.App, error) {
 		app.Use(middleware)
 	}
 	app.Use(newContextMiddleware(proxies))
+	if options.RateLimitPerMinute > 0 {
+		app.Use(newRateLimiter(options.RateLimitPerMinute))
+	}
 	app.Use(requireJSONBody, compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	api.RegisterHandlers(app, api.NewStrictHandler(server, nil))
 	return app, nil

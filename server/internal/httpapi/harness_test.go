@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"io"
 	"log/slog"
+	"net"
 	"net/http"
 	"net/http/httptest"
 	"sync"
@@ -130,4 +131,16 @@ func (r testResponse) requireError(status int, code string) string {
 	require.NoError(r.t, json.Unmarshal(r.body, &body))
 	require.Equal(r.t, code, body.Code)
 	return body.Message
+}
+
+// startListener serves on a free local port until the test ends, and returns host:port.
+func startListener(t testing.TB, server *Server, options AppOptions) string {
+	t.Helper()
+	app, err := NewApp(server, options)
+	require.NoError(t, err)
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	go func() { _ = app.Listener(listener) }()
+	t.Cleanup(func() { _ = app.ShutdownWithTimeout(time.Second) })
+	return listener.Addr().String()
 }

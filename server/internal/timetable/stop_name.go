@@ -13,9 +13,9 @@ var (
 	// townPrefix splits a name without a comma, such as "Bad Schandau Elbkai", "Arnsdorf (b Dresden) Markt"
 	// or "Cotta b Pirna Gasthof", into a possible town and the rest.
 	townPrefix = regexp.MustCompile(`^((?:(?:Bad|Stadt|Dorf|Kurort|Groß|Klein|Lutherstadt|St\.) )?\pL[^ (]+` +
-		`(?: ?\([^)]*\)| (?:b\.?|bei|a\.?|a d|am|in|an der) \S+| [A-Z]{2,3}\b)?) ?(.*)$`)
+		`(?: ?\([^)]*\)| (?:b\.?|bei|a\.?|a d|am|in|an der) \S+| [A-Z]{2,3}\b)?)[ -]?(.*)$`)
 	// nonTown matches words that start street names.
-	nonTown = regexp.MustCompile(`^(?:Am|An|Auf|Im|In|Zu[mr]|Abzw\.?|Bahnhof|Straße|Platz|(?:Alte|Neue|Große|Kleine|Obere|Untere)[rs]?)(?: |$)`)
+	nonTown = regexp.MustCompile(`^(?:Am|An|Auf|Im|In|Zu[mr]|Abzw\.?|Bahnhof|Fährstelle|Straße|Platz|(?:Alte|Neue|Große|Kleine|Obere|Untere)[rs]?)(?: |$)`)
 	// streetSuffix matches the rest of a name such as "Prager Straße".
 	streetSuffix = regexp.MustCompile(`^(?:Straße|Str\.?|Platz|Weg|Allee|Landstraße|Ring)(?:$|[ /(])`)
 
@@ -38,6 +38,9 @@ func splitStopNames(stops []Stop) {
 		isConfirmed := stopCounts[stop.Town] >= minStopsPerTown || strings.HasPrefix(stop.FullName, stop.Town+",")
 		if stop.Town == "" || stop.Name == "" || !isConfirmed {
 			stop.Town, stop.Name = "", stop.FullName
+		}
+		if stop.Name == "Hbf" {
+			stop.Name = "Hauptbahnhof"
 		}
 	}
 }
