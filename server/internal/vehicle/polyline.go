@@ -17,6 +17,11 @@ func newPlane(origin geo.Point) plane {
 	return plane{metersPerLonDegree: geo.MetersPerDegree * math.Cos(origin.Lat*math.Pi/180)}
 }
 
+func (p plane) measureSquaredMeters(a, b geo.Point) float64 {
+	x, y := (b.Lon-a.Lon)*p.metersPerLonDegree, (b.Lat-a.Lat)*geo.MetersPerDegree
+	return x*x + y*y
+}
+
 // projectOntoSegment returns the fraction (0 to 1) of the segment from start to end that is nearest to point,
 // and the distance to it in metres.
 func (p plane) projectOntoSegment(point, start, end geo.Point) (fraction, meters float64) {
