@@ -3,19 +3,28 @@ package httpapi
 
 import (
 	"log/slog"
+	"sync"
 	"time"
 
 	"bimmel/server/api"
+	"bimmel/server/internal/account"
 	"bimmel/server/internal/feed"
+	"bimmel/server/internal/usersync"
+	"bimmel/server/internal/vehicle"
 )
 
 // Server holds the dependencies of the handlers.
 type Server struct {
 	api.StrictServerInterface
 
-	Store  *feed.Store
-	Now    func() time.Time
-	Logger *slog.Logger
+	Store        *feed.Store
+	FeedStatuses func() []feed.Status
+	Accounts     *account.Service
+	Sync         *usersync.Service
+	Now          func() time.Time
+	Logger       *slog.Logger
 
 	stopIndex documentCache
+	networks  sync.Map // timetable.Area to *documentCache
+	tracker   vehicle.Tracker
 }
