@@ -1,0 +1,161 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { Board, Departure, Line, Schemas, Stop } from '@/core/api/types';
+import { getBerlinDate } from '@/core/time/berlin-time';
+import { hasDeparted } from '@/core/transit/countdown';
+
+const modeSchema = z.enum([
+  'tram',
+  'bus',
+  'regional_rail',
+  'long_distance_rail',
+  'suburban_rail',
+  'ferry',
+  'coach',
+  'cableway',
+]);
+const stepFreeSchema = z.enum(['yes', 'no', 'unknown']);
+
+const stopSchema: z.ZodType<Stop> = z.object({
+  id: z.string(),
+  name: z.string(),
+  town: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  areaIds: z.array(
+    z.enum(['dresden', 'leipzig', 'chemnitz', 'upper-lusatia', 'vogtland'])
+  ),
+  isRailStation: z.boolean(),
+  stepFree: stepFreeSchema,
+  modes: z.array(modeSchema),
+  importance: z.number(),
+});
+
+const lineSchema: z.ZodType<Line> = z.object({
+  id: z.string(),
+  shortName: z.string(),
+  mode: modeSchema,
+  color: z.string(),
+});
+
+/** The fields that many departures of a stop share. */
+const variantSchema = z.object({
+  lineId: z.string(),
+  tripName: z.string().optional(),
+  headsign: z.string(),
+  direction: z.string(),
+  platform: z.string().nullable(),
+  stepFree: stepFreeSchema,
+  stopSequence: z.number(),
+  serviceDate: z.string(),
+});
+
+/** Planned time in epoch milliseconds, index into `variants`, trip ID. */
+const callSchema = z.tuple([z.number(), z.number(), z.string()]);
+
+/** A stop's timetable for seven days, in a fraction of the API response's size. */
+export const packSchema = z.object({
+  formatVersion: z.literal(1),
+  stop: stopSchema,
+  lines: z.array(lineSchema),
+  validFrom: z.string(),
+  validTo: z.string(),
+  downloadedAt: z.number(),
+  variants: z.array(variantSchema),
+  /** By planned time. */
+  calls: z.array(callSchema),
+});
+
+export type Pack = z.infer<typeof packSchema>;
+
+export function createPack(
+  response: Schemas['OfflinePack'],
+  downloadedAt: number
+): Pack {
+  const { stop, lines, validFrom, validTo } = response;
+  const variants: Pack['variants'] = [];
+  const variantIndexes = new Map<string, number>();
+
+  const calls = response.departures.map((departure): Pack['calls'][number] => {
+    const {
+      lineId,
+      tripName,
+      headsign,
+      direction,
+      platform,
+      stepFree,
+      stopSequence,
+      serviceDate,
+    } = departure;
+    const variant = {
+      lineId,
+      tripName,
+      headsign,
+      direction,
+      platform,
+      stepFree,
+      stopSequence,
+      serviceDate,
+    };
+    const key = JSON.stringify(variant);
+    const variantIndex = variantIndexes.get(key) ?? variants.push(variant) - 1;
+    variantIndexes.set(key, variantIndex);
+    return [Date.parse(departure.plannedTime), variantIndex, departure.tripId];
+  });
+  calls.sort(([firstTime], [secondTime]) => firstTime - secondTime);
+
+  return {
+    formatVersion: 1,
+    stop,
+    lines,
+    validFrom,
+    validTo,
+    downloadedAt,
+    variants,
+    calls,
+  };
+}
+
+/** A download time in the future means that the clock was wrong, so that pack is outdated too. */
+export function isPackOutdated(downloadedAt: number, now: number): boolean {
+  return now - downloadedAt > millisecondsInDay || downloadedAt > now;
+}
+
+export function hasPackExpired(
+  { validTo }: Pick<Pack, 'validTo'>,
+  now: number
+): boolean {
+  return getBerlinDate(now) > validTo;
+}
+
+export interface PackQuery {
+  readonly time: number;
+  /** Empty for all lines. */
+  readonly lineIds: readonly string[];
+  readonly limit: number;
+}
+
+/** Returns the departures from `time` on, as the API would without real-time data. */
+export function getPackBoard(
+  pack: Pack,
+  { time, lineIds, limit }: PackQuery
+): Board {
+  const departures: Departure[] = [];
+  for (const [plannedTime, variantIndex, tripId] of pack.calls) {
+    if (departures.length === limit) break;
+    const variant = pack.variants[variantIndex];
+    if (!variant || hasDeparted(plannedTime, time)) continue;
+    if (lineIds.length > 0 && !lineIds.includes(variant.lineId)) continue;
+    departures.push({
+      ...variant,
+      tripId,
+      stopId: pack.stop.id,
+      plannedTime: new Date(plannedTime).toISOString(),
+      plannedPlatform: variant.platform,
+      delaySec: null,
+      cancelled: false,
+    });
+  }
+  return { stop: pack.stop, lines: pack.lines, lifts: [], departures };
+}

@@ -1,0 +1,7 @@
+export type { OfflineStore } from './data/offline-store';
+export { overlayLiveBoard } from './domain/live-overlay';
+export {
+  type OfflineBoards,
+  useOfflineBoards,
+  usePacks,
+} from './presentation/use-offline';
