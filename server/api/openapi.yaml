@@ -183,7 +183,7 @@ paths:
     get:
       operationId: getJourneys
       summary: Plan up to six journeys
-      description: Error codes include `same_stop`, `date_outside_timetable` and `overloaded`.
+      description: Error codes include `same_stop`, `date_outside_timetable`, `no_stop_nearby` and `overloaded`.
       parameters:
         - name: from
           in: query

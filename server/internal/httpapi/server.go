@@ -9,6 +9,7 @@ import (
 	"bimmel/server/api"
 	"bimmel/server/internal/account"
 	"bimmel/server/internal/feed"
+	"bimmel/server/internal/journey"
 	"bimmel/server/internal/usersync"
 	"bimmel/server/internal/vehicle"
 )
@@ -19,6 +20,7 @@ type Server struct {
 
 	Store        *feed.Store
 	FeedStatuses func() []feed.Status
+	Planner      *journey.Planner
 	Accounts     *account.Service
 	Sync         *usersync.Service
 	Now          func() time.Time

@@ -17,6 +17,7 @@ import (
 	"bimmel/server/internal/database"
 	"bimmel/server/internal/feed"
 	"bimmel/server/internal/httpapi"
+	"bimmel/server/internal/journey"
 	"bimmel/server/internal/mail"
 	"bimmel/server/internal/usersync"
 )
@@ -42,7 +43,9 @@ type Options struct {
 type Service struct {
 	listenAddress string
 	app           *fiber.App
+	now           func() time.Time
 	feeds         *feed.Manager
+	planner       *journey.Planner
 	database      *database.DB
 	accounts      *account.Service
 	sync          *usersync.Service
@@ -66,6 +69,8 @@ func New(cfg config.Config, options Options) (*Service, error) {
 	service := &Service{
 		listenAddress: cfg.ListenAddress,
 		feeds:         feed.NewManager(feed.Options{Config: cfg.Feeds, Now: options.Now, Intervals: options.RefreshIntervals}),
+		now:           options.Now,
+		planner:       journey.NewPlanner(),
 		database:      db,
 		accounts: account.NewService(db, account.Options{
 			Secret:        []byte(cfg.JWTSecret),
@@ -77,6 +82,7 @@ func New(cfg config.Config, options Options) (*Service, error) {
 	service.app, err = httpapi.NewApp(&httpapi.Server{
 		Store:        service.feeds.Store(),
 		FeedStatuses: service.feeds.Statuses,
+		Planner:      service.planner,
 		Accounts:     service.accounts,
 		Sync:         service.sync,
 		Now:          options.Now,
@@ -105,6 +111,7 @@ func (s *Service) Run(ctx context.Context) error {
 		return err
 	}
 	defer s.feeds.Stop()
+	go s.planner.Watch(ctx, s.feeds.Store(), s.now)
 
 	jobs := cron.New()
 	jobs.Schedule(cron.Every(purgeInterval), cron.FuncJob(func() { s.purgeExpiredRows(ctx) }))
