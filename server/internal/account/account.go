@@ -20,12 +20,12 @@ type account struct {
 }
 
 // SignIn starts a session. An unknown address and a wrong password both return ErrInvalidCredentials.
-func (s *Service) SignIn(ctx context.Context, email, password, clientIP string) (Tokens, error) {
+func (s *Service) SignIn(ctx context.Context, email, password, clientKey string) (Tokens, error) {
 	email, err := normalizeEmail(email)
 	if err != nil {
 		return Tokens{}, err
 	}
-	owner, err := s.verifyPassword(ctx, email, password, clientIP)
+	owner, err := s.verifyPassword(ctx, email, password, clientKey)
 	if err != nil {
 		return Tokens{}, err
 	}
@@ -37,7 +37,7 @@ type PasswordChange struct {
 	NewPassword string
 	// CurrentPassword may be empty shortly after a sign-in.
 	CurrentPassword string
-	ClientIP        string
+	ClientKey       string
 }
 
 // SetPassword replaces the password, and ends the account's other sessions and its pending links.
@@ -46,7 +46,7 @@ func (s *Service) SetPassword(ctx context.Context, identity Identity, change Pas
 		return err
 	}
 	if change.CurrentPassword != "" {
-		if _, err := s.verifyPassword(ctx, identity.email, change.CurrentPassword, change.ClientIP); err != nil {
+		if _, err := s.verifyPassword(ctx, identity.email, change.CurrentPassword, change.ClientKey); err != nil {
 			return err
 		}
 	} else if s.now().Sub(identity.signedInAt) > recentSignInDuration {
@@ -90,11 +90,11 @@ func (s *Service) deleteRowsOfEmail(tx *gorm.DB, email string, limits ...attempt
 	return nil
 }
 
-func (s *Service) verifyPassword(ctx context.Context, email, password, clientIP string) (account, error) {
+func (s *Service) verifyPassword(ctx context.Context, email, password, clientKey string) (account, error) {
 	if err := validatePasswordSize(password); err != nil {
 		return account{}, err
 	}
-	if err := s.recordAttempt(ctx, passwordLimit, email, clientIP); err != nil {
+	if err := s.recordAttempt(ctx, passwordLimit, email, clientKey); err != nil {
 		return account{}, err
 	}
 	db := s.db.WithContext(ctx)

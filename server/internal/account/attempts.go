@@ -7,17 +7,12 @@ import (
 	"database/sql"
 	"fmt"
 	"math"
-	"net/netip"
 	"time"
 
 	"gorm.io/gorm"
 )
 
-const (
-	attemptWindow = 15 * time.Minute
-	// One subscriber usually controls a whole IPv6 network of this size.
-	ipv6ClientPrefixBits = 64
-)
+const attemptWindow = 15 * time.Minute
 
 // attemptLimit is the number of attempts allowed in one attemptWindow.
 type attemptLimit struct {
@@ -46,8 +41,9 @@ const incrementCounterQuery = `
 	RETURNING attempt_count, expires_at`
 
 // recordAttempt counts an attempt, and fails if the client or the address is over the limit.
-func (s *Service) recordAttempt(ctx context.Context, limit attemptLimit, email, clientIP string) error {
-	if err := s.incrementCounter(ctx, s.buildCounterKey(limit, "client", getClientNetwork(clientIP)), limit.perClient); err != nil {
+// clientKey identifies the caller's network.
+func (s *Service) recordAttempt(ctx context.Context, limit attemptLimit, email, clientKey string) error {
+	if err := s.incrementCounter(ctx, s.buildCounterKey(limit, "client", clientKey), limit.perClient); err != nil {
 		return err
 	}
 	return s.incrementCounter(ctx, s.buildEmailCounterKey(limit, email), limit.perEmail)
@@ -83,12 +79,4 @@ func (s *Service) buildCounterKey(limit attemptLimit, subjectType, subject strin
 	digest := hmac.New(sha256.New, s.secret)
 	fmt.Fprintf(digest, "%s:%s:%s", limit.name, subjectType, subject)
 	return digest.Sum(nil)
-}
-
-func getClientNetwork(clientIP string) string {
-	address, err := netip.ParseAddr(clientIP)
-	if err != nil || address.Unmap().Is4() {
-		return clientIP
-	}
-	return netip.PrefixFrom(address, ipv6ClientPrefixBits).Masked().String()
 }

@@ -66,11 +66,11 @@ func TestLinksToAnAddressAreLimited(t *testing.T) {
 	assert.Len(t, f.Messages, 5)
 }
 
-func TestLinksOfAnIPv6NetworkAreLimitedTogether(t *testing.T) {
+func TestLinksOfAClientAreLimitedAcrossAddresses(t *testing.T) {
 	f := newFixture(t)
 	sendLink := func(index int) error {
 		request := accounttest.NewLinkRequest(account.PurposeSignIn)
-		request.Email, request.ClientIP = fmt.Sprintf("rider%d@example.org", index), fmt.Sprintf("2001:db8::%x", index)
+		request.Email = fmt.Sprintf("rider%d@example.org", index)
 		return f.SendLink(t.Context(), request)
 	}
 	for index := range 50 {

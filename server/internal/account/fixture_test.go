@@ -13,7 +13,7 @@ import (
 const (
 	email        = accounttest.Email
 	password     = accounttest.Password
-	clientIP     = accounttest.ClientIP
+	clientKey    = accounttest.ClientKey
 	codeVerifier = accounttest.CodeVerifier
 )
 
@@ -37,12 +37,12 @@ func (f fixture) tryRedeemLink(token string) error {
 }
 
 func (f fixture) trySignIn(email, password string) error {
-	_, err := f.SignIn(f.t.Context(), email, password, clientIP)
+	_, err := f.SignIn(f.t.Context(), email, password, clientKey)
 	return err
 }
 
 func (f fixture) signIn() account.Tokens {
-	tokens, err := f.SignIn(f.t.Context(), email, password, clientIP)
+	tokens, err := f.SignIn(f.t.Context(), email, password, clientKey)
 	require.NoError(f.t, err)
 	return tokens
 }

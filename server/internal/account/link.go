@@ -42,8 +42,8 @@ type LinkRequest struct {
 	// CodeChallenge is the SHA-256 digest, in hexadecimal, of a secret that only the requesting device knows.
 	CodeChallenge string
 	// Password is the new account's password, for PurposeSignUp only.
-	Password string
-	ClientIP string
+	Password  string
+	ClientKey string
 }
 
 // SendLink mails a link. It does the same work, with the same result, whether or not the address has an account.
@@ -52,7 +52,7 @@ func (s *Service) SendLink(ctx context.Context, request LinkRequest) error {
 	if err != nil {
 		return err
 	}
-	if err := s.recordAttempt(ctx, linkLimit, link.Email, request.ClientIP); err != nil {
+	if err := s.recordAttempt(ctx, linkLimit, link.Email, request.ClientKey); err != nil {
 		return err
 	}
 	if request.Purpose == PurposeSignUp {

@@ -21,7 +21,7 @@ import (
 const (
 	Email        = "rider@example.org"
 	Password     = "correct password"
-	ClientIP     = "192.0.2.1"
+	ClientKey    = "192.0.2.1"
 	CodeVerifier = "verifier of the first device"
 )
 
@@ -76,7 +76,7 @@ func (f *Fixture) GetLastToken(t testing.TB) string {
 
 // NewLinkRequest returns a valid request for Email.
 func NewLinkRequest(purpose account.LinkPurpose) account.LinkRequest {
-	return account.LinkRequest{Purpose: purpose, Email: Email, Language: "en", CodeChallenge: CodeChallenge, Password: Password, ClientIP: ClientIP}
+	return account.LinkRequest{Purpose: purpose, Email: Email, Language: "en", CodeChallenge: CodeChallenge, Password: Password, ClientKey: ClientKey}
 }
 
 // CreateAccount signs up with Password and redeems the link.
