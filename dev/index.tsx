@@ -9,6 +9,8 @@ import { createCommonAdapters } from '@/platform/common-adapters';
 import type { PhoneAdapters } from '@/platform/phone-adapters';
 import { createServices, type Services } from '@/services';
 
+import { createDevControls } from './menu/dev-controls';
+import { DevMenu } from './menu/dev-menu';
 import { createPreviewAdapters } from './preview/preview-adapters';
 import { createServerClock, getDevServerUrl } from './server-connection';
 
@@ -19,17 +21,31 @@ async function loadPlatformAdapters(): Promise<PhoneAdapters> {
   return createPhoneAdapters();
 }
 
+const apiUrl = getDevServerUrl();
+const commonAdapters = createCommonAdapters();
+const serverClock = createServerClock(apiUrl);
+const devControls = serverClock.then((clock) =>
+  createDevControls({ ...commonAdapters, clock })
+);
+
 async function createDevServices(): Promise<Services> {
-  const apiUrl = getDevServerUrl();
+  const { billing, adSlot, locationProvider } = await devControls;
   return createServices({
-    ...createCommonAdapters(),
+    ...commonAdapters,
     ...(await loadPlatformAdapters()),
     apiUrl,
-    clock: await createServerClock(apiUrl),
+    clock: await serverClock,
+    billing,
+    adSlot,
+    locationProvider,
     loadBundledStopIndex: () => demoStopIndex,
   });
 }
 
 const services = createDevServices();
 
-registerRootComponent(() => <AppRoot services={services} />);
+registerRootComponent(() => (
+  <AppRoot services={services}>
+    <DevMenu controls={devControls} />
+  </AppRoot>
+));

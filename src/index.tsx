@@ -4,8 +4,10 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from './app-root';
 import { systemClock } from './core/time/clock';
+import { createHouseAdSlot } from './features/plus/presentation/house-ad';
 import { createCommonAdapters } from './platform/common-adapters';
 import { createPhoneAdapters } from './platform/phone-adapters';
+import { unavailableBilling } from './platform/unavailable-billing';
 import { createServices } from './services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -18,6 +20,8 @@ const services = createServices({
   ...createPhoneAdapters(),
   apiUrl,
   clock: systemClock,
+  billing: unavailableBilling,
+  adSlot: createHouseAdSlot(unavailableBilling),
   loadBundledStopIndex: () => require('@/assets/stop-index.json'),
 });
 

@@ -3,7 +3,10 @@ import type { Context, ReactElement, ReactNode } from 'react';
 
 import { CoreProvider } from '@/core/services/core-provider';
 import { FavouritesContext } from '@/features/favourites/presentation/use-favourites';
+import { OfflineContext } from '@/features/offline/presentation/use-offline';
 import { OnboardingContext } from '@/features/onboarding/presentation/onboarding-context';
+import { CacheLifetimeProvider } from '@/features/plus/presentation/cache-lifetime-provider';
+import { PlusContext } from '@/features/plus/presentation/plus-services';
 import { AppearanceProvider } from '@/features/settings/presentation/appearance-provider';
 import { SettingsContext } from '@/features/settings/presentation/use-settings';
 import { StopsContext } from '@/features/stops/presentation/use-stops';
@@ -30,10 +33,14 @@ export function ServicesProvider({ services, children }: Props): ReactElement {
     provideValue(FavouritesContext, services.favourites),
     provideValue(OnboardingContext, services.onboarding),
     provideValue(StopsContext, services.stops),
+    provideValue(PlusContext, services.plus),
+    provideValue(OfflineContext, services.offline),
   ];
   const content = (
     <AppearanceProvider>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <CacheLifetimeProvider>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </CacheLifetimeProvider>
     </AppearanceProvider>
   );
   return (

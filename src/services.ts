@@ -6,9 +6,18 @@ import {
   type FavouritesStore,
 } from '@/features/favourites/data/favourites-store';
 import {
+  createOfflineStore,
+  type OfflineStore,
+} from '@/features/offline/data/offline-store';
+import {
   createOnboardingStore,
   type OnboardingStore,
 } from '@/features/onboarding/data/onboarding-store';
+import {
+  createPlusServices,
+  type PlusAdapters,
+  type PlusServices,
+} from '@/features/plus/presentation/plus-services';
 import {
   createSettingsStore,
   type SettingsStore,
@@ -18,7 +27,7 @@ import { createStopCatalogStore } from '@/features/stops/data/stop-catalog-store
 import type { StopServices } from '@/features/stops/presentation/use-stops';
 
 /** Everything that differs between a release, the dev entry point and tests. */
-export interface Adapters extends CoreAdapters {
+export interface Adapters extends CoreAdapters, PlusAdapters {
   readonly loadBundledStopIndex: () => unknown;
 }
 
@@ -28,6 +37,8 @@ export interface Services {
   readonly favourites: FavouritesStore;
   readonly onboarding: OnboardingStore;
   readonly stops: StopServices;
+  readonly plus: PlusServices;
+  readonly offline: OfflineStore;
 }
 
 /** Builds the dependency graph. Stored state is loaded when the promise resolves. */
@@ -48,6 +59,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     catalogStore: createStopCatalogStore({ ...adapters, api: core.api }),
     recentStopsStore: await createRecentStopsStore(core.storage),
   };
+  const plus = await createPlusServices(core.storage, adapters);
+  const offline = await createOfflineStore(core);
 
-  return { core, settings, favourites, onboarding, stops };
+  return { core, settings, favourites, onboarding, stops, plus, offline };
 }

@@ -8,6 +8,7 @@ import type { Adapters } from '@/services';
 import { STOP_INDEX } from '../fakes/api-fixtures';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { PreviewDateTimePicker } from '../preview/preview-date-time-picker';
+import { createPlusAdapters } from './plus';
 
 export function createLocationProvider(position = null) {
   const getPermission = async () => (position ? 'granted' : 'denied');
@@ -21,6 +22,7 @@ export function createLocationProvider(position = null) {
 
 export function createTestAdapters(): Adapters {
   return {
+    ...createPlusAdapters(),
     apiUrl: 'https://api.test',
     appVersion: '1.0.0',
     clock: systemClock,
