@@ -4,11 +4,11 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { AppRoot } from '@/app-root';
-import demoStopIndex from '@/assets/stop-index.json';
 import { createCommonAdapters } from '@/platform/common-adapters';
 import type { PhoneAdapters } from '@/platform/phone-adapters';
 import { createServices, type Services } from '@/services';
 
+import demoStopIndex from './demo-stops.json';
 import { createDevControls } from './menu/dev-controls';
 import { DevMenu } from './menu/dev-menu';
 import { createPreviewAdapters } from './preview/preview-adapters';

@@ -58,6 +58,7 @@ for (const variant of VARIANTS) {
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await page.screenshot({
           path: `screenshots/${variant.name}/${scene.name}.png`,
+          style: '[data-testid=dev-menu] { display: none }',
         });
       });
     }
