@@ -18,6 +18,9 @@ import (
 	"bimmel/server/internal/geo"
 )
 
+// demoExportTime makes the demo's exported stop index reproducible: its version depends on the feed's dates.
+var demoExportTime = time.Date(2027, time.January, 13, 12, 0, 0, 0, time.UTC)
+
 type options struct {
 	listenAddress string
 	// startTime is zero for the current time.
@@ -60,6 +63,9 @@ func parseFlags() options {
 func run(ctx context.Context, options options) (err error) {
 	if flag.NArg() > 0 {
 		return fmt.Errorf("unexpected argument %q", flag.Arg(0))
+	}
+	if options.stopIndexPath != "" && options.gtfsPath == "" {
+		options.startTime, options.isFrozen = demoExportTime, true
 	}
 	sources, err := startSources(options)
 	if err != nil {

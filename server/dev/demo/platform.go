@@ -46,13 +46,16 @@ func assignPlatform(stop *Stop, line *Line, bearing float64) *Platform {
 		number++
 	}
 
-	area := streetArea
+	area, code := streetArea, strconv.Itoa(number)
 	if isRail {
 		area = railArea
+	} else if stop.StationNumber != 0 {
+		// Letters keep the street platforms of a railway station apart from its tracks.
+		code = string(rune('A' + number - 1))
 	}
 	platform := &Platform{
 		ID:        fmt.Sprintf("%s:%d:%d", stop.ID, area, number),
-		Code:      strconv.Itoa(number),
+		Code:      code,
 		Stop:      stop,
 		Position:  MovePoint(stop.Position, bearing+90, platformOffsetMeters),
 		IsRail:    isRail,

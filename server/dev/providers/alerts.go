@@ -9,6 +9,9 @@ import (
 // demoLabel ends the text of every alert and notice.
 const demoLabel = "Demo-Meldung, kein echtes Ereignis."
 
+// serviceBreakTime is the time of day at which periods end, after the last night trips.
+const serviceBreakTime = 4 * time.Hour
+
 // validity is a period in whole days from the start of the current service date. An endDay of 0 means no end.
 type validity struct {
 	startDay, endDay int
@@ -98,9 +101,6 @@ func (s *server) resolveValidity(period validity, now time.Time) (start, end tim
 	}
 	return today.AddDate(0, 0, period.startDay), end
 }
-
-// serviceBreakTime is the time of day at which periods end, after the last night trips.
-const serviceBreakTime = 4 * time.Hour
 
 func encodeGermanText(text string) *gtfsrt.TranslatedString {
 	return &gtfsrt.TranslatedString{Translation: []*gtfsrt.TranslatedString_Translation{{Text: new(text), Language: new("de")}}}
