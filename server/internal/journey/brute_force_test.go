@@ -90,7 +90,7 @@ func (b *bruteForce) findWalkSeconds(location Location, call Call) (int64, bool)
 // appendExits appends every call at which a rider who is on board at boarding can alight.
 func (b *bruteForce) appendExits(exits []Call, boarding Call) []Call {
 	for position := boarding.Position + 1; position < len(boarding.Run.Platforms); position++ {
-		if call := (Call{Run: boarding.Run, Position: position}); b.canAlight(call) && !slices.Contains(exits, call) {
+		if call := (Call{Run: boarding.Run, Position: position}); b.canAlight(call) {
 			exits = append(exits, call)
 		}
 	}
@@ -112,24 +112,31 @@ func (b *bruteForce) findAllOutcomes() []outcome {
 		}
 	}
 	var outcomes []outcome
+	connections, exitsByBoarding := map[Call][]Call{}, map[Call][]Call{}
+	for _, boarding := range boardings {
+		exitsByBoarding[boarding] = b.appendExits(nil, boarding)
+	}
 	date := b.tt.DateOf(b.query.Time)
 	for _, first := range boardings {
 		access, ok := b.findWalkSeconds(b.query.From, first)
-		if !ok || b.getDeparture(first) < b.tt.DayStart(date-1) {
+		if !ok || b.getDeparture(first)-access < b.tt.DayStart(date-1) {
 			continue
 		}
 		current, visited := []Call{first}, map[Call]bool{first: true}
 		for transfers := 0; transfers <= MaxTransfers; transfers++ {
 			var exits, next []Call
 			for _, boarding := range current {
-				exits = b.appendExits(exits, boarding)
+				exits = append(exits, exitsByBoarding[boarding]...)
 			}
 			for _, exit := range exits {
-				if egress, ok := b.findWalkSeconds(b.query.To, exit); ok && b.getArrival(exit) <= b.tt.DayStart(date+2) {
+				if egress, ok := b.findWalkSeconds(b.query.To, exit); ok && b.getArrival(exit)+egress <= b.tt.DayStart(date+2) {
 					outcomes = append(outcomes, outcome{b.getDeparture(first) - access, b.getArrival(exit) + egress, transfers})
 				}
-				for _, boarding := range boardings {
-					if b.canTransfer(exit, boarding) && !visited[boarding] {
+				if _, isKnown := connections[exit]; !isKnown {
+					connections[exit] = slices.DeleteFunc(slices.Clone(boardings), func(to Call) bool { return !b.canTransfer(exit, to) })
+				}
+				for _, boarding := range connections[exit] {
+					if !visited[boarding] {
 						visited[boarding] = true
 						next = append(next, boarding)
 					}

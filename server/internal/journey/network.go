@@ -18,6 +18,7 @@ type network struct {
 
 	routes []route
 	visits [directionCount]visitIndex
+	hops   [directionCount][][]hop
 }
 
 // visit is a stop of a route at which a search can enter it. index counts in the order of that search.

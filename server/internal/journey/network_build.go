@@ -56,6 +56,7 @@ func buildNetwork(graph *transferGraph, overlay *realtime.Overlay, date timetabl
 	for direction := range directionCount {
 		network.visits[direction] = buildVisitIndex(network.routes, len(graph.nodes), direction)
 	}
+	network.hops = buildHops(graph, network.routes)
 	return network
 }
 
@@ -178,13 +179,17 @@ func (b *networkBuilder) computeExpectedTimes(trips []tripKey) []timetable.StopT
 func splitOvertakingRuns(group *route) []route {
 	slices.SortFunc(group.runs, func(a, b routeRun) int { return cmp.Compare(a.getDeparture(0), b.getDeparture(0)) })
 	var routes []route
-	for _, run := range group.runs {
-		index := slices.IndexFunc(routes, func(route route) bool { return route.runs[len(route.runs)-1].precedes(&run) })
-		if index < 0 {
-			index = len(routes)
-			routes = append(routes, route{stops: group.stops})
+	for remaining := group.runs; len(remaining) > 0; {
+		var overtaking []routeRun
+		ordered := remaining[:1]
+		for _, run := range remaining[1:] {
+			if ordered[len(ordered)-1].precedes(&run) {
+				ordered = append(ordered, run)
+			} else {
+				overtaking = append(overtaking, run)
+			}
 		}
-		routes[index].runs = append(routes[index].runs, run)
+		routes, remaining = append(routes, newRoute(group.stops, ordered)), overtaking
 	}
 	return routes
 }

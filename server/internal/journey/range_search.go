@@ -46,9 +46,11 @@ type option struct {
 type rangeSearch struct {
 	probe, profile raptor
 
-	request    searchRequest
-	candidates []candidate
-	options    []option
+	lowerBounds     lowerBounds
+	zeros, corridor []int32
+	request         searchRequest
+	candidates      []candidate
+	options         []option
 }
 
 // findOptions returns the first limit options by arrival, and among equal arrivals by transfers.
@@ -56,6 +58,9 @@ func (s *rangeSearch) findOptions(ctx context.Context, request searchRequest, li
 	s.request, s.candidates, s.options = request, nil, nil
 	s.profile.reset(request.network, request.direction.reverse(), request.ticketCoveredOnly, request.targets, request.sources)
 	s.profile.targetTimes.improve(0, -request.startTime+1)
+	s.zeros = fillSlice(s.zeros, len(request.deadlines), 0)
+	s.profile.remaining = s.zeros
+	s.probe.remaining = s.lowerBounds.compute(request.network, request.direction, request.targets)
 	if err := s.addCandidates(ctx, request.startTime, -unreached); err != nil {
 		return nil, err
 	}
@@ -80,15 +85,33 @@ func (s *rangeSearch) findOptions(ctx context.Context, request searchRequest, li
 
 // findEarliestArrival returns the earliest arrival at the targets of request, or unreached.
 func (s *rangeSearch) findEarliestArrival(ctx context.Context, request searchRequest) (int32, error) {
-	s.request = request
+	s.request, s.options = request, nil
+	s.probe.remaining = s.lowerBounds.compute(request.network, request.direction, request.targets)
 	err := s.runProbe(ctx, request.startTime)
 	return s.probe.targetTimes[MaxTransfers], err
 }
 
 func (s *rangeSearch) runProbe(ctx context.Context, departure int32) error {
 	request := &s.request
+	bounds := unreachedTimes
+	bounds.improve(0, request.network.horizons[request.direction])
+	if len(s.options) > 0 {
+		s.corridor = fillSlice(s.corridor, len(request.deadlines), -unreached)
+		for node, labels := range s.profile.labels {
+			if labels.arrival.time != unreached || labels.ready.time != unreached {
+				s.corridor[node] = request.deadlines[node]
+			}
+		}
+		s.probe.reset(request.network, request.direction, request.ticketCoveredOnly, request.sources, request.targets)
+		s.probe.deadlines, s.probe.bounds = s.corridor, bounds
+		if err := s.probe.runRounds(ctx, departure); err != nil {
+			return err
+		}
+		bounds = s.probe.bounds
+		bounds.improve(0, bounds[MaxTransfers]+maxSlowdownSeconds)
+	}
 	s.probe.reset(request.network, request.direction, request.ticketCoveredOnly, request.sources, request.targets)
-	s.probe.deadlines = request.deadlines
+	s.probe.deadlines, s.probe.bounds = request.deadlines, bounds
 	return s.probe.runRounds(ctx, departure)
 }
 
@@ -100,7 +123,7 @@ func (s *rangeSearch) addCandidates(ctx context.Context, departure, lastArrival 
 	deadlines := make([]int32, len(s.probe.labels))
 	for node := range deadlines {
 		label := &s.probe.labels[node]
-		deadlines[node] = -min(label.arrival[MaxTransfers], label.ready[MaxTransfers])
+		deadlines[node] = -min(label.arrival.time, label.ready.time)
 	}
 	latestArrival := s.probe.targetTimes[MaxTransfers] + maxSlowdownSeconds
 	for round, arrival := range s.probe.targetTimes {

@@ -28,12 +28,24 @@ func (t *roundTimes) improve(round int, time int32) {
 	}
 }
 
-// label holds the earliest known times at one node.
+// label is a time at which a partial journey reaches a node, and the round in which it does.
 type label struct {
-	// arrival is when a ride of that round or an earlier one gets here.
-	arrival roundTimes
-	// ready is when the rider can board here for a ride of that round.
-	ready roundTimes
+	time, round int32
+}
+
+// improve replaces the label unless it dominates the given time and round. Within one run this keeps the earliest
+// time. Across runs it may forget a label of a later round, which costs some pruning but never a journey.
+func (l *label) improve(round int, time int32) bool {
+	if time >= l.time && int32(round) >= l.round {
+		return false
+	}
+	*l = label{time: time, round: int32(round)}
+	return true
+}
+
+type nodeLabels struct {
+	// arrival is when a ride gets here, and ready is when the rider can board the next one here.
+	arrival, ready label
 }
 
 // step is one ride of a partial journey, linked to the step before it.
@@ -51,8 +63,10 @@ type raptor struct {
 	sources, targets  []transfer
 	// deadlines holds, for each node, the latest time at which a label is of use. The caller sets it.
 	deadlines []int32
+	remaining []int32
+	bounds    roundTimes
 
-	labels []label
+	labels []nodeLabels
 	// targetTimes holds the earliest arrival at the target, the last walk included.
 	targetTimes roundTimes
 	// targetSteps holds the last step of the journey of each round, or noStep if the last run did not improve it.
@@ -69,8 +83,8 @@ func (r *raptor) reset(network *network, direction direction, ticketCoveredOnly 
 	r.network, r.direction, r.ticketCoveredOnly = network, direction, ticketCoveredOnly
 	r.sources, r.targets = sources, targets
 	nodeCount := len(network.graph.nodes)
-	r.labels = fillSlice(r.labels, nodeCount, label{arrival: unreachedTimes, ready: unreachedTimes})
-	r.targetTimes = unreachedTimes
+	r.labels = fillSlice(r.labels, nodeCount, nodeLabels{arrival: label{time: unreached}, ready: label{time: unreached}})
+	r.targetTimes, r.bounds = unreachedTimes, unreachedTimes
 	r.ready.reset(nodeCount)
 	r.arrived.reset(nodeCount)
 	r.queue.reset(len(network.routes))
@@ -124,11 +138,15 @@ func (r *raptor) scanRoute(round int, routeIndex int32, marked span) {
 			current, boarding.rank = nil, int32(len(route.runs))
 			continue
 		}
+		if current == nil && index > int(marked.last) {
+			return
+		}
 		if current != nil && stop.canEnter[direction.reverse()] {
 			time := current.getExitTime(direction, position)
-			if r.isInTime(round, stop.node, time) && time < r.labels[stop.node].arrival[round] {
+			if time+r.remaining[stop.node] > r.bounds[round] {
+				current = nil
+			} else if time <= r.deadlines[stop.node] && r.labels[stop.node].arrival.improve(round, time) {
 				boarding.exit = int32(position)
-				r.labels[stop.node].arrival.improve(round, time)
 				r.arrived.add(stop.node, mark{time: time, step: int32(len(r.steps))})
 				r.steps = append(r.steps, boarding)
 			}
@@ -145,8 +163,9 @@ func (r *raptor) scanRoute(round int, routeIndex int32, marked span) {
 func (r *raptor) updateTarget(round int) {
 	for _, target := range r.targets {
 		arrival := r.arrived.marks[target.node]
-		if time := arrival.time + target.seconds; time < r.targetTimes[round] {
+		if time := arrival.time + target.seconds; time < r.targetTimes[round] && time <= r.bounds[round] {
 			r.targetTimes.improve(round, time)
+			r.bounds.improve(round, time)
 			r.targetSteps[round] = arrival.step
 		}
 	}
@@ -163,15 +182,14 @@ func (r *raptor) relaxTransfers(round int) {
 }
 
 func (r *raptor) improveReady(round int, node nodeIndex, time, step int32) {
-	if r.isInTime(round, node, time) && time < r.labels[node].ready[round] {
-		r.labels[node].ready.improve(round, time)
+	if r.isInTime(round, node, time) && r.labels[node].ready.improve(round, time) {
 		r.ready.add(node, mark{time: time, step: step})
 	}
 }
 
 // isInTime is RAPTOR's target pruning. It keeps ties, so every journey that equals the best one has labels.
 func (r *raptor) isInTime(round int, node nodeIndex, time int32) bool {
-	return time <= r.targetTimes[round] && time <= r.deadlines[node]
+	return time+r.remaining[node] <= r.bounds[round] && time <= r.deadlines[node]
 }
 
 // collectRides returns, in the order of travel, the rides of the journey that the last run found in round.

@@ -16,7 +16,7 @@ func refineRides(request *searchRequest, rides []ride) {
 func chooseTransferStop(request *searchRequest, inbound, outbound *ride) {
 	graph := request.network.graph
 	bestSpare := int32(-1)
-	if graph.getStop(inbound.route.stops[inbound.alight].node) == graph.getStop(outbound.route.stops[outbound.board].node) {
+	if graph.stops[inbound.route.stops[inbound.alight].node] == graph.stops[outbound.route.stops[outbound.board].node] {
 		bestSpare = computeSpareSeconds(graph, *inbound, *outbound)
 	}
 	before, after := *inbound, *outbound
@@ -25,10 +25,10 @@ func chooseTransferStop(request *searchRequest, inbound, outbound *ride) {
 		if !exit.canEnter[backward] || request.isBlocked(exit.node) {
 			continue
 		}
-		stop, arrival := graph.getStop(exit.node), before.run.getArrival(before.alight)
+		stop, arrival := graph.stops[exit.node], before.run.getArrival(before.alight)
 		for after.board = after.alight - 1; request.canRideAt(after.route, after.board) && after.run.getDeparture(after.board) >= arrival; after.board-- {
 			entry := after.route.stops[after.board]
-			if graph.getStop(entry.node) != stop || !entry.canEnter[forward] || request.isBlocked(entry.node) {
+			if graph.stops[entry.node] != stop || !entry.canEnter[forward] || request.isBlocked(entry.node) {
 				continue
 			}
 			if spare := computeSpareSeconds(graph, before, after); spare > bestSpare {

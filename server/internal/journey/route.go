@@ -1,7 +1,7 @@
 package journey
 
 import (
-	"sort"
+	"slices"
 
 	"bimmel/server/internal/timetable"
 )
@@ -41,10 +41,32 @@ func (d direction) convertIndex(index, count int) int {
 type route struct {
 	stops []routeStop
 	runs  []routeRun
+	// startTimes holds, by rank, the entry time of each run at the first stop of that direction. Searching this
+	// compact copy instead of the runs avoids most cache misses.
+	startTimes [directionCount][]int32
+}
+
+func newRoute(stops []routeStop, runs []routeRun) route {
+	built := route{stops: slices.Clone(stops), runs: slices.Clone(runs)}
+	for d := range directionCount {
+		built.startTimes[d] = make([]int32, len(runs))
+		for rank := range runs {
+			run := built.getRun(d, rank)
+			start := run.getEntryTime(d, d.convertIndex(0, len(stops)))
+			built.startTimes[d][rank] = start
+			for position := range built.stops {
+				offset := &built.stops[position].maxEntryOffset[d]
+				*offset = max(*offset, run.getEntryTime(d, position)-start)
+			}
+		}
+	}
+	return built
 }
 
 type routeStop struct {
 	node nodeIndex
+	// maxEntryOffset is the longest time from the start time of a run to its entry time here.
+	maxEntryOffset [directionCount]int32
 	// canEnter is "can board" for forward and "can alight" for backward.
 	canEnter        [directionCount]bool
 	isTicketCovered bool
@@ -101,11 +123,17 @@ func (r *route) getRun(d direction, rank int) *routeRun {
 // findEarliestRun returns the lowest rank below limit whose run can be entered at position from time on.
 // It returns limit if there is none.
 func (r *route) findEarliestRun(d direction, position int, time int32, limit int) int {
+	startTimes := r.startTimes[d][:limit]
+	earliestStart := time - r.stops[position].maxEntryOffset[d]
 	// Most calls find that the run before the current one has already left.
-	if limit == 0 || r.getRun(d, limit-1).getEntryTime(d, position) < time {
+	if limit == 0 || startTimes[limit-1] < earliestStart {
 		return limit
 	}
-	return sort.Search(limit-1, func(rank int) bool { return r.getRun(d, rank).getEntryTime(d, position) >= time })
+	rank, _ := slices.BinarySearch(startTimes, earliestStart)
+	for rank < limit && r.getRun(d, rank).getEntryTime(d, position) < time {
+		rank++
+	}
+	return rank
 }
 
 // ride is the part of a run between two positions of its route, in the direction of travel.

@@ -20,6 +20,8 @@ type transfer struct {
 type transferGraph struct {
 	timetable *timetable.Timetable
 	nodes     []timetable.TransferEnd
+	// stops holds the stop of each node.
+	stops []timetable.StopIndex
 	// transfers holds the outgoing transfers of each node for forward, and the incoming ones for backward.
 	transfers [directionCount][][]transfer
 
@@ -43,6 +45,9 @@ func buildTransferGraph(tt *timetable.Timetable) *transferGraph {
 			graph.addRuleNode(timetable.TransferEnd{Platform: rule.From, Trip: rule.FromTrip, Line: rule.FromLine})
 			graph.addRuleNode(timetable.TransferEnd{Platform: rule.To, Trip: rule.ToTrip, Line: rule.ToLine})
 		}
+	}
+	for _, end := range graph.nodes {
+		graph.stops = append(graph.stops, tt.Platforms[end.Platform].Stop)
 	}
 	for direction := range graph.transfers {
 		graph.transfers[direction] = make([][]transfer, len(graph.nodes))
@@ -102,8 +107,4 @@ func (g *transferGraph) findNode(end timetable.TransferEnd) nodeIndex {
 		return node
 	}
 	return nodeIndex(end.Platform)
-}
-
-func (g *transferGraph) getStop(node nodeIndex) timetable.StopIndex {
-	return g.timetable.Platforms[g.nodes[node].Platform].Stop
 }
