@@ -1,14 +1,7 @@
-export interface Coordinate {
-  readonly lat: number;
-  readonly lon: number;
-}
+import type { Bounds } from '@/core/api/types';
+import type { Position } from '@/core/geo/distance';
 
-export interface Bounds {
-  readonly west: number;
-  readonly south: number;
-  readonly east: number;
-  readonly north: number;
-}
+export type Coordinate = Position;
 
 export interface Point {
   readonly x: number;
@@ -104,18 +97,6 @@ export function getEnclosingBounds(coordinates: readonly Coordinate[]): Bounds {
     north = Math.max(north, lat);
   }
   return { west, south, east, north };
-}
-
-export function containsCoordinate(
-  bounds: Bounds,
-  { lat, lon }: Coordinate
-): boolean {
-  return (
-    lon >= bounds.west &&
-    lon <= bounds.east &&
-    lat >= bounds.south &&
-    lat <= bounds.north
-  );
 }
 
 export function intersectsBounds(a: Bounds, b: Bounds): boolean {

@@ -1,0 +1,95 @@
+import { projectCoordinate, unprojectPoint } from '@/core/map/projection';
+
+import {
+  getPlateOffset,
+  MAX_STOP_MARKERS,
+  type PlacedStop,
+  placeStops,
+} from './stop-layout';
+
+const OPTIONS = { zoom: 14, stopSpacing: 16, plateSpacing: 4, fontScale: 1 };
+const ORIGIN = projectCoordinate({ lat: 51, lon: 13 }, OPTIONS.zoom);
+
+function buildStop(name: string, x: number, y: number) {
+  const point = { x: ORIGIN.x + x, y: ORIGIN.y + y };
+  return { id: name, name, ...unprojectPoint(point, OPTIONS.zoom) };
+}
+
+function buildStopGrid(count: number) {
+  return Array.from({ length: count }, (_, index) =>
+    buildStop(
+      `Straße ${'W'.repeat(index % 9)}`,
+      (index % 12) * 53,
+      Math.floor(index / 12) * 41 + (index % 5) * 4
+    )
+  );
+}
+
+function getPlateRectangles(placedStops: PlacedStop[]) {
+  return placedStops.flatMap(({ stop, plate }) => {
+    if (!plate) return [];
+    const point = projectCoordinate(stop, OPTIONS.zoom);
+    const offset = getPlateOffset(plate);
+    const left = point.x + offset.x - plate.width / 2;
+    const top = point.y + offset.y - plate.height / 2;
+    return { left, top, right: left + plate.width, bottom: top + plate.height };
+  });
+}
+
+test.each([1, 1.3])('overlaps no two plates at font scale %d', (fontScale) => {
+  const plates = getPlateRectangles(
+    placeStops(buildStopGrid(100), { ...OPTIONS, fontScale })
+  );
+  const overlapping = plates.filter((a) =>
+    plates.some(
+      (b) =>
+        a !== b &&
+        a.left < b.right &&
+        b.left < a.right &&
+        a.top < b.bottom &&
+        b.top < a.bottom
+    )
+  );
+
+  expect(plates.length).toBeGreaterThan(10);
+  expect(overlapping).toEqual([]);
+});
+
+test('moves the later of two colliding plates below its stop', () => {
+  const stops = [buildStop('Postplatz', 0, 0), buildStop('Altmarkt', 30, 0)];
+
+  expect(placeStops(stops, OPTIONS).map(({ plate }) => plate?.side)).toEqual([
+    'top',
+    'bottom',
+  ]);
+});
+
+test("keeps a plate off another stop's dot", () => {
+  const stops = [buildStop('Postplatz', 0, 0), buildStop('Altmarkt', 0, -20)];
+
+  expect(placeStops(stops, OPTIONS)[0]?.plate?.side).toBe('bottom');
+});
+
+test('drops the later of two stops that are too close', () => {
+  const stops = [buildStop('Postplatz', 0, 0), buildStop('Altmarkt', 5, 5)];
+
+  expect(placeStops(stops, OPTIONS).map(({ stop }) => stop.name)).toEqual([
+    'Postplatz',
+  ]);
+});
+
+test('gives a stop without a name no plate', () => {
+  expect(placeStops([buildStop('', 0, 0)], OPTIONS)[0]?.plate).toBeNull();
+});
+
+test('limits the number of stops', () => {
+  expect(placeStops(buildStopGrid(500), OPTIONS)).toHaveLength(
+    MAX_STOP_MARKERS
+  );
+});
+
+test('places a stop once when a loop calls at two of its platforms', () => {
+  const stops = [buildStop('Postplatz', 0, 0), buildStop('Postplatz', 90, 0)];
+
+  expect(placeStops(stops, OPTIONS)).toHaveLength(1);
+});
