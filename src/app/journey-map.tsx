@@ -1,0 +1,1 @@
+export { JourneyMapScreen as default } from '@/features/map/presentation/screens/journey-map-screen';

@@ -1,0 +1,1 @@
+export { TimeLapseScreen as default } from '@/features/map/presentation/screens/time-lapse-screen';

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ServerStateView,
+  SkeletonList,
+  TripTimeline,
+} from '@/core/components';
+import { openStopBoard } from '@/core/navigation/routes';
+import { useNowSelector } from '@/core/time/use-now';
+import { useTrip } from '@/core/transit/use-trip';
+
+import { findNextStopIndex } from '../../../domain/trip-progress';
+import type { Vehicle } from '../../../domain/vehicle';
+
+/** The trip from the stop that the vehicle left last; earlier stops on request. */
+export function TripStops({
+  vehicle,
+}: {
+  readonly vehicle: Vehicle;
+}): ReactElement {
+  const { t } = useTranslation('map');
+  const state = useTrip(vehicle.tripId, vehicle.serviceDate);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const nextIndex = useNowSelector((now) =>
+    state.data ? findNextStopIndex(state.data, now) : 0
+  );
+  const startIndex = isExpanded ? 0 : Math.max(nextIndex - 1, 0);
+
+  return (
+    <ServerStateView state={state} skeleton={<SkeletonList rowCount={4} />}>
+      {(trip) => (
+        <>
+          <TripTimeline
+            trip={trip}
+            startIndex={startIndex}
+            emphasizedStopSequence={trip.stops[nextIndex]?.stopSequence}
+            onStopPress={({ stopId }) => openStopBoard(stopId)}
+          />
+          {startIndex > 0 && (
+            <Button
+              compact
+              variant="secondary"
+              label={t('trip.earlierStops', { count: startIndex })}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </>
+      )}
+    </ServerStateView>
+  );
+}
