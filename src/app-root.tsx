@@ -4,13 +4,16 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { type ReactElement, type ReactNode, use } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Services } from './services';
 import { ServicesProvider } from './services-provider';
 
-const routes = require.context('./app', true, /(?<!\.test)\.tsx$/);
+const routes = require.context('./app');
+
+void SplashScreen.preventAutoHideAsync();
 
 interface Props {
   readonly services: Promise<Services>;
@@ -19,18 +22,30 @@ interface Props {
 }
 
 /** The app. The splash screen stays until services and fonts are loaded. */
-export function AppRoot({ services, children }: Props): ReactElement | null {
+export function AppRoot({
+  services: pendingServices,
+  children,
+}: Props): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
     Inter_500Medium,
     Inter_600SemiBold,
     Inter_700Bold,
   });
-  if (!areFontsLoaded && !fontError) return null;
+  const [services, setServices] = useState<Services>();
+  const isReady =
+    services !== undefined && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => void pendingServices.then(setServices), [pendingServices]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
 
   return (
     <GestureHandlerRootView>
-      <ServicesProvider services={use(services)}>
+      <ServicesProvider services={services}>
         <ExpoRoot context={routes} />
         {children}
       </ServicesProvider>

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { API_URL } from './environment';
+
 export const POSTPLATZ = {
   id: 'de:14612:37',
   name: 'Postplatz',
@@ -84,4 +86,24 @@ export async function openApp(
       .setGeolocation({ latitude: position.lat, longitude: position.lon });
   }
   await page.goto(path);
+}
+
+/** Makes the page's requests to `path` fail, be refused or never get an answer. */
+export async function breakRequests(
+  page: Page,
+  path: string,
+  fault: 'fail' | 'refuse' | 'hang'
+): Promise<void> {
+  await page.route(
+    (url) => url.href.startsWith(API_URL + path),
+    async (route) => {
+      if (fault === 'fail') await route.abort();
+      if (fault === 'refuse') {
+        await route.fulfill({
+          status: 503,
+          json: { code: 'unavailable', message: 'Refused by the test.' },
+        });
+      }
+    }
+  );
 }

@@ -119,3 +119,16 @@ export function useServerQuery<T>(
     refetch: query.refetch,
   };
 }
+
+export function hasFailed({ status }: ServerState<unknown>): boolean {
+  return status !== 'loading' && status !== 'ready';
+}
+
+/** Gives a failed state other data to show under its banner. Any other state is unchanged. */
+export function withFallbackData<T>(
+  state: ServerState<T>,
+  { data, updatedAt }: Pick<ServerState<T>, 'data' | 'updatedAt'>
+): ServerState<T> {
+  if (state.status === 'loading' || state.status === 'ready') return state;
+  return { ...state, data, updatedAt };
+}

@@ -33,6 +33,7 @@ interface Props {
   readonly compact?: boolean;
   readonly disabled?: boolean;
   readonly loading?: boolean;
+  readonly testID?: string;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -45,12 +46,14 @@ export function Button({
   compact,
   disabled,
   loading,
+  testID,
   style,
 }: Props): ReactElement {
   const colors = useColors();
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
+      testID={testID}
       onPress={onPress}
       disabled={disabled || loading}
       aria-label={label}

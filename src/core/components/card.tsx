@@ -68,14 +68,20 @@ export function Section({
 interface SectionActionProps {
   readonly label: string;
   readonly onPress: () => void;
+  readonly testID?: string;
 }
 
 export function SectionAction({
   label,
   onPress,
+  testID,
 }: SectionActionProps): ReactElement {
   return (
-    <Touchable onPress={onPress} style={useStyles().sectionAction}>
+    <Touchable
+      testID={testID}
+      onPress={onPress}
+      style={useStyles().sectionAction}
+    >
       <Text variant="label" color="accent">
         {label}
       </Text>

@@ -18,6 +18,7 @@ interface Props {
   /** Adds a chevron, for a chip that opens a choice. */
   readonly opensMenu?: boolean;
   readonly accessibilityLabel?: string;
+  readonly testID?: string;
 }
 
 export function Chip({
@@ -27,11 +28,13 @@ export function Chip({
   selected,
   opensMenu,
   accessibilityLabel,
+  testID,
 }: Props): ReactElement {
   const styles = useStyles();
   const color = selected ? 'background' : 'text';
   return (
     <Touchable
+      testID={testID}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={accessibilityLabel}

@@ -25,6 +25,7 @@ interface Props {
   /** Drawn over the top right edge. */
   readonly badge?: ReactNode;
   readonly disabled?: boolean;
+  readonly testID?: string;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -37,11 +38,13 @@ export function IconButton({
   fill,
   badge,
   disabled,
+  testID,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
+      testID={testID}
       aria-label={label}
       onPress={onPress}
       disabled={disabled}

@@ -10,6 +10,7 @@ export * from './header';
 export * from './icon';
 export * from './icon-button';
 export * from './line-badge';
+export * from './line-chip';
 export * from './list-row';
 export * from './pill';
 export * from './screen';

@@ -20,6 +20,8 @@ const SIZES = {
 } as const;
 
 const TRAIN_CORNER_RADIUS = 4;
+const SHORT_LABEL_LENGTH = 4;
+const LONG_LABEL_SCALE = 0.8;
 
 /** Returns the corner radius that marks a mode: trains square, buses and S-Bahn pills. */
 export function getBadgeRadius(mode: Mode, height: number): number {
@@ -34,6 +36,14 @@ export function getBadgeRadius(mode: Mode, height: number): number {
     default:
       return radii.badge;
   }
+}
+
+/** Stacks "ICE 1558" on two lines, so that badges keep one width down a list. */
+function splitLabel(label: string): string[] {
+  const words = label.split(' ');
+  return words.length === 2 && label.length > SHORT_LABEL_LENGTH + 1
+    ? words
+    : [label];
 }
 
 interface Props {
@@ -55,7 +65,11 @@ export function LineBadge({
     COMPACT_FONT_SCALE_LIMIT
   );
   const height = SIZES[size].height * scale;
-  const fontSize = SIZES[size].fontSize * scale;
+  const textLines = splitLabel(label);
+  const isNarrow = textLines.length > 1 || label.length > SHORT_LABEL_LENGTH;
+  const fontSize =
+    SIZES[size].fontSize * scale * (isNarrow ? LONG_LABEL_SCALE : 1);
+  const lineHeight = textLines.length > 1 ? fontSize * 1.1 : height;
   return (
     <View
       style={[
@@ -76,15 +90,16 @@ export function LineBadge({
       </View>
       <Text
         weight="bold"
-        numberOfLines={1}
+        centered
+        numberOfLines={textLines.length}
         allowFontScaling={false}
         style={{
           fontSize,
-          lineHeight: height,
+          lineHeight,
           color: getReadableTextColor(line.color),
         }}
       >
-        {label}
+        {textLines.join('\n')}
       </Text>
     </View>
   );
@@ -95,7 +110,7 @@ const styles = StyleSheet.create({
     maxWidth: 120,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs + 1,
+    paddingHorizontal: spacing.xs,
   },
   dimmed: { opacity: opacities.disabled },
 });

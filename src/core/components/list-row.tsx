@@ -63,12 +63,14 @@ interface ListRowProps extends RowContentProps {
   readonly onPress?: () => void;
   readonly showsChevron?: boolean;
   readonly disabled?: boolean;
+  readonly testID?: string;
 }
 
 export function ListRow({
   onPress,
   showsChevron = true,
   disabled,
+  testID,
   ...content
 }: ListRowProps): ReactElement {
   if (!onPress) {
@@ -79,7 +81,12 @@ export function ListRow({
     );
   }
   return (
-    <Touchable onPress={onPress} disabled={disabled} style={styles.row}>
+    <Touchable
+      testID={testID}
+      onPress={onPress}
+      disabled={disabled}
+      style={styles.row}
+    >
       <RowContent {...content} />
       {showsChevron && (
         <Icon icon={ChevronRight} size={sizes.iconMedium} color="textMuted" />

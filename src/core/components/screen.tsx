@@ -4,6 +4,7 @@ import {
   RefreshControl,
   ScrollView,
   type ScrollViewInstance,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,8 +13,10 @@ import { createThemedStyles, sizes, spacing, useColors } from '@/core/theme';
 
 import { useBottomInset } from './tab-bar';
 
+const MIN_HEIGHT_FOR_FIXED_HEADER = 500;
+
 interface Props {
-  /** Stays above the content. */
+  /** Stays above the content, unless a low window or large text leaves too little room. */
   readonly header?: ReactNode;
   /** Stays below the content, for the main action. */
   readonly footer?: ReactNode;
@@ -42,6 +45,9 @@ export function Screen({
   const bottomPadding = { paddingBottom: useBottomInset() + spacing.lg };
   const [isRefreshing, setIsRefreshing] = useState(false);
   const column = [styles.column, { maxWidth }];
+  const { height, fontScale } = useWindowDimensions();
+  const scrollsHeader =
+    scrollable && height / fontScale < MIN_HEIGHT_FOR_FIXED_HEADER;
 
   async function refreshContent(): Promise<void> {
     setIsRefreshing(true);
@@ -61,7 +67,9 @@ export function Screen({
         },
       ]}
     >
-      {header && <View style={[column, styles.header]}>{header}</View>}
+      {header && !scrollsHeader && (
+        <View style={[column, styles.header]}>{header}</View>
+      )}
       {scrollable ? (
         <ScrollView
           ref={scrollRef}
@@ -81,6 +89,7 @@ export function Screen({
             )
           }
         >
+          {scrollsHeader && header}
           {children}
         </ScrollView>
       ) : (

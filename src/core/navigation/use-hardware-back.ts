@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
+import { useIsScreenFocused } from './screen-focus';
+
 /** Sends Android's back button to `onBack` instead of the router, unless it is undefined. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const isScreenFocused = useIsScreenFocused();
   useEffect(() => {
-    if (!onBack) return undefined;
+    if (!onBack || !isScreenFocused) return undefined;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -13,5 +16,5 @@ export function useHardwareBack(onBack: (() => void) | undefined): void {
       }
     );
     return () => subscription.remove();
-  }, [onBack]);
+  }, [onBack, isScreenFocused]);
 }

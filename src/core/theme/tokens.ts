@@ -96,6 +96,7 @@ export const sizes = {
   icon: 22,
   iconLarge: 28,
   contentMaxWidth: 680,
+  wideContentMaxWidth: 1040,
   sidePanel: 420,
   wideLayoutMinWidth: 900,
 } as const;

@@ -7,3 +7,10 @@ export function isRailMode(mode: Mode): boolean {
     mode === 'suburban_rail'
   );
 }
+
+/** Returns the translation key for a platform; German and Spanish have their own word at railways. */
+export function getPlatformKey(
+  mode: Mode
+): 'transit.railPlatform' | 'transit.platform' {
+  return isRailMode(mode) ? 'transit.railPlatform' : 'transit.platform';
+}

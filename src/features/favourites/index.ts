@@ -8,6 +8,7 @@ export {
   favouriteSchema,
   listFavourites,
 } from './domain/favourite';
+export { FavouriteOrderList } from './presentation/favourite-order-list';
 export { StarButton } from './presentation/star-button';
 export {
   useFavourite,

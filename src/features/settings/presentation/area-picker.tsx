@@ -39,6 +39,7 @@ export function AreaChip(): ReactElement {
   return (
     <>
       <Chip
+        testID="area-chip"
         icon={MapPin}
         label={area}
         accessibilityLabel={t('changeArea', { area })}

@@ -9,16 +9,15 @@ import type { Stop } from '@/core/api/types';
 import {
   Card,
   EmptyState,
-  FailureCard,
   ListCard,
   Section,
   SectionAction,
-  SkeletonList,
 } from '@/core/components';
 import { useFavourites } from '@/features/favourites';
 import { useSetting } from '@/features/settings';
 
 import { MIN_QUERY_LENGTH } from '../domain/stop-search';
+import { StopCatalogPlaceholder } from './stop-catalog-placeholder';
 import { StopRow } from './stop-row';
 import { useStopCatalog, useStopServices } from './use-stops';
 
@@ -95,8 +94,8 @@ interface Props {
 /** The stops that match `query`, or recent and favourite ones before the user types. Place it in a scroll view. */
 export function StopSearchResults({ query, onSelect }: Props): ReactElement {
   const { t } = useTranslation('stops');
-  const { catalogStore, recentStopsStore } = useStopServices();
-  const { catalog, failureKind, updateCatalog } = useStore(catalogStore);
+  const { recentStopsStore } = useStopServices();
+  const catalog = useStopCatalog();
   const areaId = useSetting('areaId');
   const deferredQuery = useDeferredValue(query).trim();
   const hasQuery = deferredQuery.length >= MIN_QUERY_LENGTH;
@@ -115,13 +114,7 @@ export function StopSearchResults({ query, onSelect }: Props): ReactElement {
     onSelect(stop);
   }
 
-  if (catalog.stops.length === 0) {
-    return failureKind ? (
-      <FailureCard kind={failureKind} onRetry={updateCatalog} />
-    ) : (
-      <SkeletonList rowCount={4} />
-    );
-  }
+  if (catalog.stops.length === 0) return <StopCatalogPlaceholder />;
   if (!hasQuery) return <Suggestions onSelect={selectStop} />;
   if (stops.length === 0) {
     return (

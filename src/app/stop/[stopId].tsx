@@ -1,0 +1,1 @@
+export { StopBoardScreen as default } from '@/features/departures/presentation/screens/stop-board-screen';

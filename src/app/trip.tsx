@@ -1,0 +1,1 @@
+export { TripScreen as default } from '@/features/departures/presentation/screens/trip-screen';

@@ -1,0 +1,2 @@
+export { AreaOfferCard } from './presentation/area-offer-card';
+export { useAreaOffer } from './presentation/use-area-offer';
