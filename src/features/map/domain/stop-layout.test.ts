@@ -18,7 +18,7 @@ function buildStop(name: string, x: number, y: number) {
 function buildStopGrid(count: number) {
   return Array.from({ length: count }, (_, index) =>
     buildStop(
-      `Straße ${'W'.repeat(index % 9)}`,
+      `Weg ${index}${'W'.repeat(index % 9)}`,
       (index % 12) * 53,
       Math.floor(index / 12) * 41 + (index % 5) * 4
     )
