@@ -3,6 +3,7 @@ package accessibility
 import (
 	"encoding/json"
 	"fmt"
+	"strconv"
 )
 
 // Values of the property best_einstieg. Classes 20 and 30 need a ramp or help, which is neither yes nor no.
@@ -19,8 +20,9 @@ func ParseBoarding(body []byte) (map[string]StepFree, error) {
 		Description string `json:"description"`
 		Features    []struct {
 			Properties struct {
-				ID    string      `json:"globale_id"`
-				Class json.Number `json:"best_einstieg"`
+				ID string `json:"globale_id"`
+				// Class is a number, a string or null.
+				Class any `json:"best_einstieg"`
 			} `json:"properties"`
 		} `json:"features"`
 	}
@@ -43,8 +45,8 @@ func ParseBoarding(body []byte) (map[string]StepFree, error) {
 	return boarding, nil
 }
 
-func convertBoardingClass(number json.Number) StepFree {
-	class, err := number.Float64()
+func convertBoardingClass(value any) StepFree {
+	class, err := strconv.ParseFloat(fmt.Sprint(value), 64)
 	switch {
 	case err == nil && class == boardingClassStepFree:
 		return StepFreeYes

@@ -103,9 +103,7 @@ func (i *Index) applyBoarding(tt *timetable.Timetable, sources Sources) (matchCo
 		}
 		matchCount++
 		i.checkedAt[platform.Stop] = sources.BoardingCheckedAt
-		if stepFree != StepFreeUnknown {
-			i.platforms[index] = stepFree
-		}
+		i.platforms[index] = stepFree
 	}
 	return matchCount
 }
