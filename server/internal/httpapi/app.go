@@ -63,6 +63,7 @@ func NewApp(server *Server, options AppOptions) (*fiber.App, error) {
 		app.Use(newRateLimiter(options.RateLimitPerMinute))
 	}
 	app.Use(requireJSONBody, compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+	app.Get("/live", newLiveHandler(server, defaultLiveLimits))
 	api.RegisterHandlers(app, api.NewStrictHandler(server, nil))
 	return app, nil
 }
