@@ -142,5 +142,8 @@ func (b *board) insertRow(row Row, dayStart int64, planned timetable.StopTime, u
 }
 
 func (r *Row) precedes(other *Row) bool {
-	return cmp.Or(cmp.Compare(r.Expected, other.Expected), cmp.Compare(r.Planned, other.Planned), cmp.Compare(r.Line, other.Line)) < 0
+	return cmp.Or(
+		cmp.Compare(r.Expected, other.Expected), cmp.Compare(r.Planned, other.Planned),
+		cmp.Compare(r.Line, other.Line), cmp.Compare(r.trip, other.trip), cmp.Compare(r.Position, other.Position),
+	) < 0
 }

@@ -105,11 +105,18 @@ func (im *importer) skipRow(reason string) {
 // idTable numbers IDs in order of first use. The zero value is ready to use.
 type idTable struct {
 	indexes map[string]int32
+	// The last result of find, because adjacent rows often repeat an ID.
+	lastID    string
+	lastIndex int32
+	lastFound bool
 }
 
 func (t *idTable) find(id string) (int32, bool) {
-	index, ok := t.indexes[id]
-	return index, ok
+	if id != t.lastID {
+		t.lastID = id
+		t.lastIndex, t.lastFound = t.indexes[id]
+	}
+	return t.lastIndex, t.lastFound
 }
 
 func (t *idTable) count() int {
@@ -118,7 +125,7 @@ func (t *idTable) count() int {
 
 // add returns the index of the ID in column, which must not be empty.
 func (t *idTable) add(row *row, column column) int32 {
-	if index, ok := t.indexes[row.getRaw(column)]; ok {
+	if index, ok := t.find(row.getRaw(column)); ok {
 		return index
 	}
 	if t.indexes == nil {
@@ -126,6 +133,7 @@ func (t *idTable) add(row *row, column column) int32 {
 	}
 	index := int32(len(t.indexes))
 	t.indexes[row.getID(column)] = index
+	t.lastIndex, t.lastFound = index, true
 	row.retain(entityBytes)
 	return index
 }

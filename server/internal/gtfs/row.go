@@ -2,6 +2,7 @@ package gtfs
 
 import (
 	"fmt"
+	"slices"
 	"strconv"
 	"strings"
 	"unicode"
@@ -39,6 +40,11 @@ func (r *row) retain(bytes int) {
 	if r.importer.retainedBytes > r.importer.maxRetainedBytes {
 		r.fail("the rows inside the region need more than the limit of %d bytes of memory", r.importer.maxRetainedBytes)
 	}
+}
+
+// isBlank matches the rows of only commas that spreadsheets append.
+func (r *row) isBlank() bool {
+	return !slices.ContainsFunc(r.fields, func(field string) bool { return strings.TrimSpace(field) != "" })
 }
 
 // getRaw returns a field for comparison. It shares memory with the whole record, so use getString to keep it.

@@ -1,28 +1,16 @@
 package gtfs
 
 import (
-	"bufio"
-	"bytes"
+	"cmp"
 	"context"
-	"encoding/csv"
-	"errors"
 	"fmt"
-	"io"
 	"slices"
 	"strings"
 )
 
 const (
-	readBufferBytes = 64 << 10
-	maxRowBytes     = 1 << 20
-
 	rowsPerCancellationCheck = 1 << 14
 	rowsPerProgressLog       = 5_000_000
-)
-
-var (
-	byteOrderMark = []byte("\uFEFF")
-	errRowTooLong = fmt.Errorf("row is longer than the limit of %d bytes", maxRowBytes)
 )
 
 // table describes how to read one file of the feed.
@@ -47,7 +35,8 @@ type header struct {
 }
 
 func (h *header) findColumn(name string) column {
-	return column{name: name, index: slices.Index(h.names, name)}
+	index := slices.IndexFunc(h.names, func(candidate string) bool { return strings.EqualFold(candidate, name) })
+	return column{name: name, index: index}
 }
 
 func (h *header) requireColumn(name string) column {
@@ -73,80 +62,48 @@ func (im *importer) readTable(ctx context.Context, table table) error {
 	}
 	defer func() { _ = content.Close() }()
 
-	limiter := &rowLimiter{source: content, remainingBytes: maxRowBytes}
-	reader := newCSVReader(limiter, table.hasFreeText)
-	names, err := reader.Read()
-	if errors.Is(err, io.EOF) && table.isOptional {
-		return nil
-	}
-	if err != nil {
-		return fmt.Errorf("%s line 1: cannot read the header: %w", table.name, err)
-	}
-	header := &header{}
-	for _, name := range names {
-		header.names = append(header.names, strings.TrimSpace(name))
-	}
-	handleRow := table.bind(header)
-	if len(header.missing) > 0 {
-		return fmt.Errorf("%s line 1: the header %.200q lacks the columns %q; the file must be comma-separated UTF-8",
-			table.name, strings.Join(header.names, ","), header.missing)
-	}
-
-	row := &row{importer: im, line: 1}
-	for rowCount := 0; ; rowCount++ {
-		if rowCount%rowsPerCancellationCheck == 0 && ctx.Err() != nil {
-			return fmt.Errorf("%s line %d: %w", table.name, row.line, ctx.Err())
+	var names []string
+	var handleRow func(*row)
+	row, rowCount := &row{importer: im}, 0
+	for record, err := range readRecords(content, table.hasFreeText) {
+		row.fields, row.line, row.err = record.fields, record.line, err
+		if rowCount%rowsPerCancellationCheck == 0 {
+			row.err = cmp.Or(row.err, ctx.Err())
 		}
 		if rowCount%rowsPerProgressLog == 0 {
 			im.logger.Info("reading GTFS file", "file", table.name, "rows", rowCount)
 		}
-		limiter.remainingBytes = maxRowBytes
-		row.fields, err = reader.Read()
-		if errors.Is(err, io.EOF) {
-			return nil
-		}
-		if err != nil {
-			return fmt.Errorf("%s line %d: %w", table.name, row.line+1, err)
-		}
-		row.line, _ = reader.FieldPos(0)
-		if len(row.fields) == len(header.names) {
+		rowCount++
+
+		switch {
+		case row.err != nil:
+		case names == nil:
+			names, handleRow = bindHeader(row, table)
+		case len(row.fields) == len(names) && !row.isBlank():
 			handleRow(row)
-		} else if strings.TrimSpace(strings.Join(row.fields, "")) != "" {
-			row.fail("row has %d fields, but the header has %d", len(row.fields), len(header.names))
+		case !row.isBlank():
+			row.fail("row has %d fields, but the header has %d", len(row.fields), len(names))
 		}
 		if row.err != nil {
 			return fmt.Errorf("%s line %d: %w", table.name, row.line, row.err)
 		}
 	}
+	if names == nil && !table.isOptional {
+		return fmt.Errorf("%s line 1: the file is empty", table.name)
+	}
+	return nil
 }
 
-func newCSVReader(source io.Reader, hasFreeText bool) *csv.Reader {
-	if hasFreeText {
-		source = newQuoteRepairer(source)
+// bindHeader returns the column names in first, and the handler for the rows that follow.
+func bindHeader(first *row, table table) ([]string, func(*row)) {
+	header := &header{}
+	for _, name := range first.fields {
+		header.names = append(header.names, strings.TrimSpace(name))
 	}
-	buffered := bufio.NewReaderSize(source, readBufferBytes)
-	// A read error recurs on the next read, where the caller handles it.
-	if start, _ := buffered.Peek(len(byteOrderMark)); bytes.Equal(start, byteOrderMark) {
-		_, _ = buffered.Discard(len(byteOrderMark))
+	handleRow := table.bind(header)
+	if len(header.missing) > 0 {
+		first.fail("the header %.200q lacks the columns %q; the file must be comma-separated UTF-8",
+			strings.Join(header.names, ","), header.missing)
 	}
-	reader := csv.NewReader(buffered)
-	reader.LazyQuotes = true
-	reader.ReuseRecord = true
-	reader.FieldsPerRecord = -1
-	return reader
-}
-
-// rowLimiter fails once remainingBytes is used up, because encoding/csv buffers a row of any length.
-type rowLimiter struct {
-	source         io.Reader
-	remainingBytes int
-}
-
-func (l *rowLimiter) Read(buffer []byte) (int, error) {
-	if l.remainingBytes <= 0 {
-		return 0, errRowTooLong
-	}
-	count, err := l.source.Read(buffer)
-	l.remainingBytes -= count
-	return count, err
+	return header.names, handleRow
 }
