@@ -1,0 +1,1 @@
+export { useAccountEmail } from './presentation/use-account';
