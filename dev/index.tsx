@@ -13,12 +13,15 @@ import { createDevControls } from './menu/dev-controls';
 import { DevMenu } from './menu/dev-menu';
 import { createPreviewAdapters } from './preview/preview-adapters';
 import { createServerClock, getDevServerUrl } from './server-connection';
+import { SvgMap } from './svg-map';
 
 async function loadPlatformAdapters(): Promise<PhoneAdapters> {
   if (Platform.OS === 'web') return createPreviewAdapters();
   // Some of the phone's libraries throw when a browser imports them.
   const { createPhoneAdapters } = await import('@/platform/phone-adapters');
-  return createPhoneAdapters();
+  const adapters = createPhoneAdapters();
+  // A development build needs no Google Maps key.
+  return { ...adapters, MapView: adapters.MapView ?? SvgMap };
 }
 
 const apiUrl = getDevServerUrl();

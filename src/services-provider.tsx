@@ -1,8 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { Context, ReactElement, ReactNode } from 'react';
 
+import { LiveClientContext } from '@/core/live/use-live-subscription';
 import { CoreProvider } from '@/core/services/core-provider';
 import { FavouritesContext } from '@/features/favourites/presentation/use-favourites';
+import { MapServicesContext } from '@/features/map/presentation/map-services';
 import { OfflineContext } from '@/features/offline/presentation/use-offline';
 import { OnboardingContext } from '@/features/onboarding/presentation/onboarding-context';
 import { CacheLifetimeProvider } from '@/features/plus/presentation/cache-lifetime-provider';
@@ -35,6 +37,8 @@ export function ServicesProvider({ services, children }: Props): ReactElement {
     provideValue(StopsContext, services.stops),
     provideValue(PlusContext, services.plus),
     provideValue(OfflineContext, services.offline),
+    provideValue(LiveClientContext, services.live),
+    provideValue(MapServicesContext, services.map),
   ];
   const content = (
     <AppearanceProvider>

@@ -1,10 +1,12 @@
 import { selectLanguage } from '@/core/i18n/languages';
+import { createLiveClient, type LiveClient } from '@/core/live/live-client';
 import type { CoreAdapters, CoreServices } from '@/core/services/core-services';
 import { createCoreServices } from '@/core/services/create-core-services';
 import {
   createFavouritesStore,
   type FavouritesStore,
 } from '@/features/favourites/data/favourites-store';
+import type { MapServices } from '@/features/map/presentation/map-services';
 import {
   createOfflineStore,
   type OfflineStore,
@@ -27,7 +29,9 @@ import { createStopCatalogStore } from '@/features/stops/data/stop-catalog-store
 import type { StopServices } from '@/features/stops/presentation/use-stops';
 
 /** Everything that differs between a release, the dev entry point and tests. */
-export interface Adapters extends CoreAdapters, PlusAdapters {
+export interface Adapters extends CoreAdapters, PlusAdapters, MapServices {
+  /** Replaces the WebSocket client. */
+  readonly liveClient?: LiveClient;
   readonly loadBundledStopIndex: () => unknown;
 }
 
@@ -39,6 +43,8 @@ export interface Services {
   readonly stops: StopServices;
   readonly plus: PlusServices;
   readonly offline: OfflineStore;
+  readonly live: LiveClient;
+  readonly map: MapServices;
 }
 
 /** Builds the dependency graph. Stored state is loaded when the promise resolves. */
@@ -61,6 +67,19 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   };
   const plus = await createPlusServices(core.storage, adapters);
   const offline = await createOfflineStore(core);
+  const live =
+    adapters.liveClient ?? createLiveClient({ baseUrl: core.apiUrl });
+  const map = { MapView: adapters.MapView };
 
-  return { core, settings, favourites, onboarding, stops, plus, offline };
+  return {
+    core,
+    settings,
+    favourites,
+    onboarding,
+    stops,
+    plus,
+    offline,
+    live,
+    map,
+  };
 }

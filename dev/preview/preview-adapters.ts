@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { PhoneAdapters } from '@/platform/phone-adapters';
 
+import { SvgMap } from '../svg-map';
 import { PreviewDateTimePicker } from './preview-date-time-picker';
 
 /** Browser replacements for the adapters that need a phone. */
@@ -9,6 +10,7 @@ export function createPreviewAdapters(): PhoneAdapters {
   return {
     fileStorage: AsyncStorage,
     DateTimePicker: PreviewDateTimePicker,
+    MapView: SvgMap,
     setSystemAppearance: (_scheme, backgroundColor) => {
       document.body.style.backgroundColor = backgroundColor;
     },

@@ -6,8 +6,10 @@ import { systemClock } from '@/core/time/clock';
 import type { Adapters } from '@/services';
 
 import { STOP_INDEX } from '../fakes/api-fixtures';
+import { createFakeLiveClient } from '../fakes/fake-live-client';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { PreviewDateTimePicker } from '../preview/preview-date-time-picker';
+import { SvgMap } from '../svg-map';
 import { createPlusAdapters } from './plus';
 
 export function createLocationProvider(position = null) {
@@ -32,6 +34,8 @@ export function createTestAdapters(): Adapters {
     deviceLanguageCodes: ['en'],
     locationProvider: createLocationProvider(),
     DateTimePicker: PreviewDateTimePicker,
+    MapView: SvgMap,
+    liveClient: createFakeLiveClient(),
     createId: randomUUID,
     playHapticFeedback: jest.fn(),
     openUrl: jest.fn(),

@@ -5,10 +5,12 @@ import type { Adapters } from '@/services';
 
 import { DateTimePicker } from './date-time-picker';
 import { fileStorage } from './file-storage';
+import { GoogleMap } from './google-map';
+import { hasGoogleMapsKey } from './google-map/api-key';
 
 export type PhoneAdapters = Pick<
   Adapters,
-  'fileStorage' | 'DateTimePicker' | 'setSystemAppearance'
+  'fileStorage' | 'DateTimePicker' | 'MapView' | 'setSystemAppearance'
 >;
 
 /** The adapters whose libraries run only on iOS and Android. */
@@ -16,6 +18,7 @@ export function createPhoneAdapters(): PhoneAdapters {
   return {
     fileStorage,
     DateTimePicker,
+    MapView: hasGoogleMapsKey() ? GoogleMap : null,
     setSystemAppearance: (scheme, backgroundColor) => {
       Appearance.setColorScheme(scheme ?? 'unspecified');
       void setBackgroundColorAsync(backgroundColor);
