@@ -3,6 +3,7 @@ import type { Context, ReactElement, ReactNode } from 'react';
 
 import { LiveClientContext } from '@/core/live/use-live-subscription';
 import { CoreProvider } from '@/core/services/core-provider';
+import { AccountContext } from '@/features/account/presentation/use-account';
 import { FavouritesContext } from '@/features/favourites/presentation/use-favourites';
 import { MapServicesContext } from '@/features/map/presentation/map-services';
 import { OfflineContext } from '@/features/offline/presentation/use-offline';
@@ -36,6 +37,7 @@ export function ServicesProvider({ services, children }: Props): ReactElement {
     provideValue(OnboardingContext, services.onboarding),
     provideValue(StopsContext, services.stops),
     provideValue(PlusContext, services.plus),
+    provideValue(AccountContext, services.account),
     provideValue(OfflineContext, services.offline),
     provideValue(LiveClientContext, services.live),
     provideValue(MapServicesContext, services.map),

@@ -2,6 +2,13 @@ import { selectLanguage } from '@/core/i18n/languages';
 import { createLiveClient, type LiveClient } from '@/core/live/live-client';
 import type { CoreAdapters, CoreServices } from '@/core/services/core-services';
 import { createCoreServices } from '@/core/services/create-core-services';
+import { systemClock } from '@/core/time/clock';
+import {
+  type AccountAdapters,
+  type AccountServices,
+  createAccountServices,
+} from '@/features/account/data/account-services';
+import { createRecordClock } from '@/features/account/data/record-clock';
 import {
   createFavouritesStore,
   type FavouritesStore,
@@ -29,7 +36,8 @@ import { createStopCatalogStore } from '@/features/stops/data/stop-catalog-store
 import type { StopServices } from '@/features/stops/presentation/use-stops';
 
 /** Everything that differs between a release, the dev entry point and tests. */
-export interface Adapters extends CoreAdapters, PlusAdapters, MapServices {
+export interface Adapters
+  extends CoreAdapters, AccountAdapters, PlusAdapters, MapServices {
   /** Replaces the WebSocket client. */
   readonly liveClient?: LiveClient;
   readonly loadBundledStopIndex: () => unknown;
@@ -42,6 +50,7 @@ export interface Services {
   readonly onboarding: OnboardingStore;
   readonly stops: StopServices;
   readonly plus: PlusServices;
+  readonly account: AccountServices;
   readonly offline: OfflineStore;
   readonly live: LiveClient;
   readonly map: MapServices;
@@ -50,7 +59,8 @@ export interface Services {
 /** Builds the dependency graph. Stored state is loaded when the promise resolves. */
 export async function createServices(adapters: Adapters): Promise<Services> {
   const core = await createCoreServices(adapters);
-  const createTimestamp = (): string => new Date().toISOString();
+  const recordClock = await createRecordClock(core.storage, systemClock);
+  const { createTimestamp } = recordClock;
 
   const settings = await createSettingsStore({
     storage: core.storage,
@@ -70,6 +80,15 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const live =
     adapters.liveClient ?? createLiveClient({ baseUrl: core.apiUrl });
   const map = { MapView: adapters.MapView };
+  const account = await createAccountServices({
+    ...adapters,
+    ...core,
+    recordClock,
+    deviceClock: systemClock,
+    favouritesStore: favourites,
+    settingsStore: settings,
+    entitlementStore: plus.entitlementStore,
+  });
 
   return {
     core,
@@ -78,6 +97,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     onboarding,
     stops,
     plus,
+    account,
     offline,
     live,
     map,

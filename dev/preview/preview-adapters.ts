@@ -9,6 +9,7 @@ import { PreviewDateTimePicker } from './preview-date-time-picker';
 export function createPreviewAdapters(): PhoneAdapters {
   return {
     fileStorage: AsyncStorage,
+    secureStorage: AsyncStorage,
     DateTimePicker: PreviewDateTimePicker,
     MapView: SvgMap,
     setSystemAppearance: (_scheme, backgroundColor) => {

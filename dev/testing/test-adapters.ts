@@ -11,6 +11,7 @@ import { createMemoryStorage } from '../fakes/memory-storage';
 import { PreviewDateTimePicker } from '../preview/preview-date-time-picker';
 import { SvgMap } from '../svg-map';
 import { createPlusAdapters } from './plus';
+import { createAccountAdapters } from './sync-device';
 
 export function createLocationProvider(position = null) {
   const getPermission = async () => (position ? 'granted' : 'denied');
@@ -25,6 +26,7 @@ export function createLocationProvider(position = null) {
 export function createTestAdapters(): Adapters {
   return {
     ...createPlusAdapters(),
+    ...createAccountAdapters(),
     apiUrl: 'https://api.test',
     appVersion: '1.0.0',
     clock: systemClock,

@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import {
+  CryptoDigestAlgorithm,
+  digestStringAsync,
+  randomUUID,
+} from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
@@ -19,6 +23,7 @@ type CommonAdapters = Pick<
   | 'deviceLanguageCodes'
   | 'locationProvider'
   | 'createId'
+  | 'hashSha256'
   | 'playHapticFeedback'
   | 'openUrl'
 >;
@@ -32,6 +37,7 @@ export function createCommonAdapters(): CommonAdapters {
     deviceLanguageCodes: getLocales().map((locale) => locale.languageCode),
     locationProvider,
     createId: randomUUID,
+    hashSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     playHapticFeedback: () => void impactAsync(ImpactFeedbackStyle.Light),
     openUrl: async (url) => {
       await (/^https?:/.test(url) ? openBrowserAsync(url) : openURL(url));
