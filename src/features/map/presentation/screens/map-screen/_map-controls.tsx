@@ -86,7 +86,7 @@ export function MapControls({
       ]}
     >
       {failedRequest && (
-        <View style={styles.banner}>
+        <View testID="map-failure" style={styles.banner}>
           <FailureBanner
             state={{
               ...failedRequest,
@@ -96,7 +96,7 @@ export function MapControls({
           />
         </View>
       )}
-      <View style={styles.buttons}>
+      <View testID="map-buttons" style={styles.buttons}>
         <IconButton
           icon={Layers}
           label={t(isFiltered ? 'options.filteredTitle' : 'options.title')}
