@@ -32,6 +32,7 @@ func TestMalformedRowNamesFileLineAndCause(t *testing.T) {
 		{"stop_times.txt", "B,5", "B,five", `stop_times.txt line 3: stop_sequence "five" is not an integer`},
 		{"stop_times.txt", "B,5", "B", `stop_times.txt line 3: row has 4 fields, but the header has 5`},
 		{"stop_times.txt", ",", ";", `stop_times.txt line 1: the header "trip_id;arrival_time`},
+		{"trips.txt", "\n", "\r", `trips.txt line 1: lines end with CR alone`},
 		{"stops.txt", "51.00", "151.00", `stops.txt line 2: stop_lat "151.00" and stop_lon "13.7" are not a position`},
 		{"stops.txt", "ö", "\xf6", `stops.txt line 2: stop_name "L\xf6btau" is not valid UTF-8`},
 		{"stops.txt", "A,Löbtau", `A,"Löbtau`, `stops.txt line 2: stop_name "Löbtau,51.00,13.7\nB,`},

@@ -61,12 +61,16 @@ func (im *importer) readRoutes(ctx context.Context) error {
 				im.skipRow("routes.txt: route_color is not RRGGBB, so the default colour applies")
 				color = ""
 			}
+			agencyName, hasAgency := im.agencyNames[row.getRaw(agency)]
+			if !hasAgency {
+				im.skipRow("routes.txt: agency_id is not in agency.txt, so the route has no agency")
+			}
 			im.feed.Routes[index] = Route{
 				ID:        row.getID(id),
 				ShortName: row.getText(shortName),
 				LongName:  row.getText(longName),
 				AgencyID:  row.getString(agency),
-				Agency:    im.agencyNames[row.getRaw(agency)],
+				Agency:    agencyName,
 				Color:     color,
 				Type:      row.getRequiredInt(routeType, math.MaxInt32),
 			}

@@ -15,9 +15,9 @@ import (
 
 const (
 	// Memory estimates for Options.MaxRetainedBytes, without the text.
-	dateBytes     = 8
+	dateBytes     = 16
 	smallRowBytes = 24
-	entityBytes   = 160
+	entityBytes   = 400
 )
 
 // row converts the fields of one CSV record. The first failed conversion sets err, which ends the import.

@@ -100,6 +100,9 @@ func bindHeader(first *row, table table) ([]string, func(*row)) {
 	for _, name := range first.fields {
 		header.names = append(header.names, strings.TrimSpace(name))
 	}
+	if strings.Contains(strings.Join(header.names, ","), "\r") {
+		first.fail("lines end with CR alone; they must end with LF or CRLF")
+	}
 	handleRow := table.bind(header)
 	if len(header.missing) > 0 {
 		first.fail("the header %.200q lacks the columns %q; the file must be comma-separated UTF-8",

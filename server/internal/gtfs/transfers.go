@@ -24,6 +24,10 @@ func (im *importer) readTransfers(ctx context.Context) error {
 				Type:       TransferType(row.getInt(transferType, int(TransferReboard))),
 				MinSeconds: NoTime,
 			}
+			if transfer.Type < TransferInSeat && (transfer.FromStopID == "" || transfer.ToStopID == "") {
+				im.skipRow("transfers.txt: from_stop_id or to_stop_id is empty")
+				return
+			}
 			if row.getRaw(minTime) != "" {
 				transfer.MinSeconds = int32(row.getInt(minTime, maxHours*3600))
 			}
