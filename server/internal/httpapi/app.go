@@ -54,6 +54,9 @@ func NewApp(server *Server, options AppOptions) (*fiber.App, error) {
 		ErrorHandler:                 server.writeError,
 	})
 
+	// Otherwise the error for a malformed request quotes its bytes, tokens included.
+	app.Server().SecureErrorLogMessage = true
+
 	app.Use(server.logRequest, recoverPanic)
 	for _, middleware := range options.Middleware {
 		app.Use(middleware)
