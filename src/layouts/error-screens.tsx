@@ -34,14 +34,30 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const { queryClient } = useCoreServices();
 
-  function restart(): void {
+  function retryRender(): void {
     // A cached response may be what failed to render.
     queryClient.clear();
     void retry();
   }
 
+  function openHome(): void {
+    router.dismissTo('/');
+    retryRender();
+  }
+
   return (
-    <Screen footer={<Button label={t('actions.retry')} onPress={restart} />}>
+    <Screen
+      footer={
+        <>
+          <Button label={t('actions.retry')} onPress={retryRender} />
+          <Button
+            label={t('actions.goHome')}
+            variant="plain"
+            onPress={openHome}
+          />
+        </>
+      }
+    >
       <View testID="render-error" role="alert" style={styles.center}>
         <EmptyState
           icon={Wrench}

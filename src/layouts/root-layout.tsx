@@ -1,9 +1,9 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { renderScreenLayout } from '@/core/navigation/screen-focus';
-import { useColors } from '@/core/theme';
+import { useColors, useColorSchemeName } from '@/core/theme';
 import { IntroScreen } from '@/features/onboarding/presentation/intro-screen';
 import { useOnboardingStore } from '@/features/onboarding/presentation/onboarding-context';
 import { useStopCatalogUpdates } from '@/features/stops/presentation/use-stops';
@@ -11,8 +11,28 @@ import { useStopCatalogUpdates } from '@/features/stops/presentation/use-stops';
 import { PlusTasks } from './plus-tasks';
 import { StorageNotice } from './storage-notice';
 
+function RootStack(): ReactElement {
+  const { background } = useColors();
+  const theme = useColorSchemeName() === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider
+      value={{ ...theme, colors: { ...theme.colors, background } }}
+    >
+      <Stack
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="plus"
+          options={{ animation: 'slide_from_bottom' }}
+        />
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
 export function RootLayout(): ReactElement {
-  const backgroundColor = useColors().background;
   const { isIntroCompleted } = useStore(useOnboardingStore());
   useStopCatalogUpdates();
 
@@ -21,17 +41,7 @@ export function RootLayout(): ReactElement {
   return (
     <>
       <PlusTasks />
-      {isIntroCompleted ? (
-        <Stack
-          screenLayout={renderScreenLayout}
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor },
-          }}
-        />
-      ) : (
-        <IntroScreen />
-      )}
+      {isIntroCompleted ? <RootStack /> : <IntroScreen />}
       <StorageNotice />
     </>
   );

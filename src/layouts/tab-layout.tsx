@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar, TabBarPresenceContext } from '@/core/components';
 import { renderScreenLayout } from '@/core/navigation/screen-focus';
-import { useColors } from '@/core/theme';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.departures', icon: Clock },
@@ -37,13 +36,12 @@ function AppTabBar({ state }: BottomTabBarProps): ReactElement {
 }
 
 export function TabLayout(): ReactElement {
-  const backgroundColor = useColors().background;
   return (
     <TabBarPresenceContext value>
       <Tabs
         tabBar={(props) => <AppTabBar {...props} />}
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
+        screenOptions={{ headerShown: false }}
       >
         {TABS.map(({ routeName }) => (
           <Tabs.Screen key={routeName} name={routeName} />

@@ -47,6 +47,7 @@ export type ServerState<T> = ServerStatus<T> & {
 export interface ServerQueryOptions<T> {
   readonly queryKey: QueryKey;
   readonly request: (api: ApiClient, signal: AbortSignal) => ApiResult<T>;
+  /** A disabled query sends no request and yields what the cache holds. */
   readonly enabled?: boolean;
   /** Polling pauses in the background and behind another screen. */
   readonly pollIntervalMs?: number;
@@ -104,10 +105,8 @@ export function useServerQuery<T>(
   // An error from before the mount says nothing about the request under way.
   const failure = (query.isFetchedAfterMount && query.error) || undefined;
   const failureKind = isOnline ? failure?.kind : 'offline';
-  const isHidden =
-    isExpired &&
-    !keepsOldData &&
-    (failureKind !== undefined || query.isFetching);
+  const isSettled = query.isEnabled && !query.isFetching && !failureKind;
+  const isHidden = isExpired && !keepsOldData && !isSettled;
   const response = isHidden ? undefined : query.data;
 
   return {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import {
   radii,
@@ -22,7 +22,11 @@ interface Props {
   readonly icon: LucideIcon;
   readonly tone?: Tone;
   /** A text button at the end. */
-  readonly action?: { readonly label: string; readonly onPress: () => void };
+  readonly action?: {
+    readonly label: string;
+    readonly onPress: () => void;
+    readonly loading?: boolean;
+  };
   /** Makes the whole banner a button. */
   readonly onPress?: () => void;
 }
@@ -35,9 +39,10 @@ export function Banner({
   action,
   onPress,
 }: Props): ReactElement {
+  const colors = useColors();
   const style = [
     styles.banner,
-    { backgroundColor: useColors()[tones[tone].background] },
+    { backgroundColor: colors[tones[tone].background] },
   ];
   const color = tone === 'neutral' ? 'text' : tones[tone].foreground;
   const content = (
@@ -67,7 +72,8 @@ export function Banner({
   return (
     <View role="alert" style={style}>
       {content}
-      {action && (
+      {action?.loading && <ActivityIndicator color={colors[color]} />}
+      {action && !action.loading && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <Text
             variant="label"

@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiFailureKind } from '@/core/api/api-failure';
@@ -31,7 +31,14 @@ export function FailureBanner({
   state: { status, updatedAt, refetch },
 }: FailureBannerProps): ReactElement | null {
   const { t } = useTranslation();
+  const [isRetrying, setIsRetrying] = useState(false);
   if (status === 'loading' || status === 'ready') return null;
+
+  async function retryRequest(): Promise<void> {
+    setIsRetrying(true);
+    await refetch();
+    setIsRetrying(false);
+  }
 
   const time = updatedAt === undefined ? undefined : formatClockTime(updatedAt);
   const isOffline = status === 'offline';
@@ -46,7 +53,11 @@ export function FailureBanner({
       message={
         !isOffline && time ? t('states.lastUpdate', { time }) : undefined
       }
-      action={{ label: t('actions.retry'), onPress: () => void refetch() }}
+      action={{
+        label: t('actions.retry'),
+        onPress: retryRequest,
+        loading: isRetrying,
+      }}
     />
   );
 }

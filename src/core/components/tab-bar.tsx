@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, type ReactElement, useContext } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing } from '@/core/theme';
@@ -9,6 +9,8 @@ import { BlurredSurface } from './blurred-surface';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const EQUAL_TABS_MIN_WINDOW_WIDTH = 375;
 
 /** True for screens that lie under the floating tab bar. */
 export const TabBarPresenceContext = createContext(false);
@@ -39,6 +41,8 @@ export function TabBar({
   readonly items: readonly TabBarItem[];
 }): ReactElement {
   const styles = useStyles();
+  const hasRoomForEqualTabs =
+    useWindowDimensions().width >= EQUAL_TABS_MIN_WINDOW_WIDTH;
   return (
     <View style={[styles.container, { bottom: useTabBarOffset() }]}>
       <BlurredSurface
@@ -54,7 +58,11 @@ export function TabBar({
               role="tab"
               aria-selected={selected}
               onPress={onPress}
-              style={[styles.tab, selected && styles.selectedTab]}
+              style={[
+                styles.tab,
+                hasRoomForEqualTabs && styles.equalTab,
+                selected && styles.selectedTab,
+              ]}
             >
               <Icon icon={icon} color={color} />
               <Text
@@ -97,5 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.full,
   },
+  equalTab: { minWidth: '18.5%' },
   selectedTab: { backgroundColor: colors.accentSoft },
 }));

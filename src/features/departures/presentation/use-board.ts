@@ -58,7 +58,7 @@ export function useBoard(options: BoardOptions): ServerState<TypedBoard> {
   const needsUnfiltered = hasFailed(requested) && requested.data === undefined;
   const unfiltered = useServerQuery({
     ...createBoardQuery({ stopId, type }),
-    enabled: needsUnfiltered,
+    enabled: false,
   });
   const cached = needsUnfiltered
     ? withFallbackData(requested, unfiltered)

@@ -13,7 +13,7 @@ function normalizeText(text: string): string {
 
 function expandStationWords(text: string): string {
   return text
-    .replace(/\bhbf\b/g, 'hauptbahnhof')
+    .replace(/\bhbf?\b/g, 'hauptbahnhof')
     .replace(/\bbh?f\b/g, 'bahnhof');
 }
 

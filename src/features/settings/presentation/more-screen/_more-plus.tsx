@@ -8,19 +8,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, Section } from '@/core/components';
+import { useAccountEmail } from '@/features/account';
 import { PlusMark, useHasPlus } from '@/features/plus';
 
 // Each of these routes shows the Plus screen to a free user.
 const PLUS_ROWS = [
-  { href: '/account', icon: User, titleKey: 'plus.account' },
   { href: '/offline', icon: CloudDownload, titleKey: 'plus.offline' },
   { href: '/widgets', icon: LayoutGrid, titleKey: 'plus.widgets' },
   { href: '/app-icon', icon: Shapes, titleKey: 'plus.appIcon' },
 ] as const;
 
 export function MorePlus(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'account']);
   const hasPlus = useHasPlus();
+  const accountEmail = useAccountEmail();
   return (
     <Section title={t('plus.section')}>
       <ListCard>
@@ -30,6 +31,13 @@ export function MorePlus(): ReactElement {
           title={t('plus.title')}
           subtitle={t(hasPlus ? 'plus.active' : 'plus.offer')}
           onPress={() => router.push('/plus')}
+        />
+        <ListRow
+          icon={User}
+          title={t('account:title')}
+          subtitle={accountEmail}
+          trailing={<PlusMark />}
+          onPress={() => router.push('/account')}
         />
         {PLUS_ROWS.map(({ href, icon, titleKey }) => (
           <ListRow

@@ -14,8 +14,8 @@ import { openTrip } from '@/core/navigation/routes';
 import { sizes, spacing } from '@/core/theme';
 
 import type { BoardRow } from '../../../domain/board-rows';
+import { useDepartureSentence } from '../../use-departure-sentence';
 import { DepartureDetail } from './_departure-detail';
-import { useDepartureSentence } from './_use-departure-sentence';
 
 interface Props extends Omit<BoardRow, 'key'> {
   readonly isStale: boolean;

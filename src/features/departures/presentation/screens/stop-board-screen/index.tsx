@@ -10,6 +10,7 @@ import {
   Screen,
   SegmentedControl,
   ServerStateView,
+  Skeleton,
   SkeletonList,
 } from '@/core/components';
 import { formatClockTime } from '@/core/time/berlin-time';
@@ -21,9 +22,9 @@ import {
   extendBoardRange,
   INITIAL_BOARD_RANGE,
 } from '../../../domain/board-range';
+import { LineFilterChips } from '../../components/line-filter-chips';
 import { useBoard } from '../../use-board';
 import { BoardHeader } from './_board-header';
-import { BoardLineChips } from './_board-line-chips';
 import { BoardList } from './_board-list';
 import { BoardRemovedStop } from './_board-removed-stop';
 import { useLineFilter } from './_use-line-filter';
@@ -77,12 +78,13 @@ function StopBoard({ stopId }: { readonly stopId: string }): ReactElement {
         onChange={setType}
       />
       {state.data && (
-        <BoardLineChips
+        <LineFilterChips
           lines={state.data.lines}
           lineFilter={lineFilter}
           onChange={setLineFilter}
         />
       )}
+      {state.status === 'loading' && <Skeleton height={36} />}
       {range.time && (
         <Banner
           icon={Clock}

@@ -5,7 +5,7 @@ import { getDelayMinutes } from '@/core/transit/countdown';
 import { getPlatformKey } from '@/core/transit/modes';
 import { useCountdown } from '@/core/transit/use-countdown';
 
-import { type BoardRow, hasPlatformChanged } from '../../../domain/board-rows';
+import { type BoardRow, hasPlatformChanged } from '../domain/board-rows';
 
 /** Returns a row for screen readers: "Tram 4 to Laubegast in 7 minutes, 2 minutes late, Platform 2". */
 export function useDepartureSentence({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Line } from '@/core/api/types';
 import { Chip, ChipRow, LineChip } from '@/core/components';
 
-import { toggleLine } from '../../../domain/board-rows';
+import { toggleLine } from '../../domain/board-rows';
 
 interface Props {
   readonly lines: readonly Line[];
@@ -12,7 +12,7 @@ interface Props {
   readonly onChange: (lineFilter: readonly string[]) => void;
 }
 
-export function BoardLineChips({
+export function LineFilterChips({
   lines,
   lineFilter,
   onChange,
