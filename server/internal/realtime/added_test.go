@@ -106,7 +106,8 @@ func TestScheduledTripMarkedAsAddedIsNotDoubled(t *testing.T) {
 func TestReplacementHidesTheScheduledRun(t *testing.T) {
 	tt := newBuilder().Build(t)
 	update := trip{ID: "t1", Stops: newAddedTrip(t).Stops}.ToProto()
-	update.Trip.ScheduleRelationship = gtfsrt.TripDescriptor_REPLACEMENT.Enum()
+	const replacement gtfsrt.TripDescriptor_ScheduleRelationship = 5
+	update.Trip.ScheduleRelationship = replacement.Enum()
 
 	overlay, _ := applyUpdates(t, tt, update)
 

@@ -10,10 +10,11 @@ import (
 	"bimmel/server/internal/timetable"
 )
 
-// Trip relationships that are newer than the generated bindings.
+// Trip relationships that the generated bindings lack, or mark as deprecated although the standard restored them.
 const (
-	relationshipDeleted gtfsrt.TripDescriptor_ScheduleRelationship = 7
-	relationshipNew     gtfsrt.TripDescriptor_ScheduleRelationship = 8
+	relationshipReplacement gtfsrt.TripDescriptor_ScheduleRelationship = 5
+	relationshipDeleted     gtfsrt.TripDescriptor_ScheduleRelationship = 7
+	relationshipNew         gtfsrt.TripDescriptor_ScheduleRelationship = 8
 )
 
 // MatchCount counts trip updates and those of them that were applied.
@@ -74,7 +75,7 @@ func (b *builder) applyUpdate(update *gtfsrt.TripUpdate) bool {
 	case gtfsrt.TripDescriptor_ADDED, relationshipNew:
 		// Some producers mark a trip as added although the timetable has it.
 		return b.applyByID(update) || b.addTrip(update)
-	case gtfsrt.TripDescriptor_REPLACEMENT:
+	case relationshipReplacement:
 		return b.replaceTrip(update)
 	case gtfsrt.TripDescriptor_DUPLICATED:
 		return b.duplicateTrip(update)
