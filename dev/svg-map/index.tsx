@@ -68,7 +68,12 @@ export function SvgMap(props: MapViewProps): ReactElement {
       <Text
         style={[
           styles.notice,
-          { color: basemap.label, left: padding.left, bottom: padding.bottom },
+          {
+            color: basemap.label,
+            backgroundColor: basemap.land,
+            left: padding.left,
+            bottom: padding.bottom,
+          },
         ]}
       >
         Preview map
@@ -92,7 +97,11 @@ const styles = StyleSheet.create({
   notice: {
     ...typography.tab,
     position: 'absolute',
+    zIndex: 100,
+    pointerEvents: 'none',
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
     margin: spacing.sm,
-    marginLeft: spacing.lg,
+    marginLeft: spacing.md,
   },
 });

@@ -56,11 +56,11 @@ const BASEMAPS = {
   dark: {
     hasImagery: false,
     isDark: true,
-    land: '#15191B',
-    water: '#14303F',
-    park: '#16261D',
-    road: '#272D31',
-    label: '#A0A7AD',
+    land: '#2E3438',
+    water: '#1D3D50',
+    park: '#2A3F32',
+    road: '#40474D',
+    label: '#B4BBC1',
   },
   paper: {
     hasImagery: false,

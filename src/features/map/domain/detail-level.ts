@@ -1,6 +1,12 @@
 import type { Mode } from '@/core/api/types';
 
-import { getModesOfGroups, GROUP_OF_MODE, type ModeGroup } from './mode-groups';
+import {
+  getModesOfGroups,
+  GROUP_OF_MODE,
+  MODE_GROUPS,
+  type ModeGroup,
+} from './mode-groups';
+import type { LabelKind } from './stop-labels';
 
 export interface DetailLevel {
   readonly minZoom: number;
@@ -9,6 +15,7 @@ export interface DetailLevel {
   readonly hiddenGroups: readonly ModeGroup[];
   /** Groups whose vehicles are dots without a line name. */
   readonly compactGroups: readonly ModeGroup[];
+  readonly labelKind: LabelKind;
   /** The least distance between two stop dots, in points. */
   readonly stopSpacing: number;
   /** The free space around a stop plate, in points. */
@@ -19,39 +26,54 @@ export interface DetailLevel {
 
 const REGION: DetailLevel = {
   minZoom: 0,
-  lineWidth: 2,
+  lineWidth: 2.5,
   hiddenGroups: ['tram', 'bus', 'other'],
-  compactGroups: ['tram', 'bus', 'train', 'other'],
-  stopSpacing: 60,
-  plateSpacing: 20,
+  compactGroups: MODE_GROUPS,
+  labelKind: 'town',
+  stopSpacing: 36,
+  plateSpacing: 10,
   frameIntervalMs: 1000,
 };
 
 const CITY: DetailLevel = {
-  minZoom: 10.5,
+  minZoom: 11,
   lineWidth: 2.5,
   hiddenGroups: ['bus'],
-  compactGroups: ['tram', 'bus', 'other'],
-  stopSpacing: 56,
-  plateSpacing: 20,
+  compactGroups: MODE_GROUPS,
+  labelKind: 'qualified',
+  stopSpacing: 72,
+  plateSpacing: 24,
   frameIntervalMs: 500,
 };
 
 const DISTRICT: DetailLevel = {
   minZoom: 12.5,
+  lineWidth: 3,
+  hiddenGroups: [],
+  compactGroups: ['tram', 'bus', 'other'],
+  labelKind: 'name',
+  stopSpacing: 30,
+  plateSpacing: 30,
+  frameIntervalMs: 200,
+};
+
+const NEIGHBOURHOOD: DetailLevel = {
+  minZoom: 13.75,
   lineWidth: 3.5,
   hiddenGroups: [],
   compactGroups: ['bus'],
-  stopSpacing: 26,
-  plateSpacing: 14,
-  frameIntervalMs: 160,
+  labelKind: 'name',
+  stopSpacing: 20,
+  plateSpacing: 22,
+  frameIntervalMs: 100,
 };
 
 const STREET: DetailLevel = {
-  minZoom: 13.5,
+  minZoom: 14.5,
   lineWidth: 4.5,
   hiddenGroups: [],
   compactGroups: [],
+  labelKind: 'name',
   stopSpacing: 16,
   plateSpacing: 4,
   frameIntervalMs: 66,
@@ -59,7 +81,9 @@ const STREET: DetailLevel = {
 
 export function getDetailLevel(zoom: number): DetailLevel {
   return (
-    [STREET, DISTRICT, CITY].find(({ minZoom }) => zoom >= minZoom) ?? REGION
+    [STREET, NEIGHBOURHOOD, DISTRICT, CITY].find(
+      ({ minZoom }) => zoom >= minZoom
+    ) ?? REGION
   );
 }
 

@@ -2,7 +2,7 @@ import type { Journey, Leg, Schemas } from '@/core/api/types';
 import type { Coordinate } from '@/core/map/projection';
 
 import { decodePolyline } from './path';
-import type { MapStop } from './stop-layout';
+import type { MapStop } from './stop-labels';
 
 /** Returns the leg's path, or a line from stop to stop while it has none. */
 export function getLegCoordinates(
@@ -22,9 +22,10 @@ export function getJourneyStops({ legs }: Journey): MapStop[] {
     ...endpoints.slice(-1),
     ...endpoints,
     ...legs.flatMap(({ ride }) => ride?.intermediateStops ?? []),
-  ].map(({ stopId, name, lat, lon }) => ({
+  ].map(({ stopId, name, town, lat, lon }) => ({
     id: stopId ?? `${lat},${lon}`,
     name,
+    town,
     lat,
     lon,
   }));

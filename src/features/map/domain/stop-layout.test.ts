@@ -7,12 +7,18 @@ import {
   placeStops,
 } from './stop-layout';
 
-const OPTIONS = { zoom: 14, stopSpacing: 16, plateSpacing: 4, fontScale: 1 };
+const OPTIONS = {
+  zoom: 14,
+  stopSpacing: 16,
+  plateSpacing: 4,
+  fontScale: 1,
+  labelKind: 'name',
+} as const;
 const ORIGIN = projectCoordinate({ lat: 51, lon: 13 }, OPTIONS.zoom);
 
-function buildStop(name: string, x: number, y: number) {
+function buildStop(name: string, x: number, y: number, town = 'Dresden') {
   const point = { x: ORIGIN.x + x, y: ORIGIN.y + y };
-  return { id: name, name, ...unprojectPoint(point, OPTIONS.zoom) };
+  return { id: name, name, town, ...unprojectPoint(point, OPTIONS.zoom) };
 }
 
 function buildStopGrid(count: number) {
@@ -29,9 +35,9 @@ function getPlateRectangles(placedStops: PlacedStop[]) {
   return placedStops.flatMap(({ stop, plate }) => {
     if (!plate) return [];
     const point = projectCoordinate(stop, OPTIONS.zoom);
-    const offset = getPlateOffset(plate);
-    const left = point.x + offset.x - plate.width / 2;
-    const top = point.y + offset.y - plate.height / 2;
+
+    const left = point.x - plate.width / 2;
+    const top = point.y + getPlateOffset(plate) - plate.height / 2;
     return { left, top, right: left + plate.width, bottom: top + plate.height };
   });
 }
@@ -92,4 +98,33 @@ test('places a stop once when a loop calls at two of its platforms', () => {
   const stops = [buildStop('Postplatz', 0, 0), buildStop('Postplatz', 90, 0)];
 
   expect(placeStops(stops, OPTIONS)).toHaveLength(1);
+});
+
+test('keeps a plate off an obstacle', () => {
+  const obstacles = [
+    { coordinate: buildStop('', 0, -25), size: { width: 40, height: 20 } },
+  ];
+
+  expect(
+    placeStops([buildStop('Postplatz', 0, 0)], { ...OPTIONS, obstacles })[0]
+      ?.plate?.side
+  ).toBe('bottom');
+});
+
+test.each([
+  ['name', ['Postplatz', 'Altmarkt', 'Ost']],
+  ['qualified', ['Postplatz', 'Altmarkt', 'Radebeul Ost']],
+  ['town', ['Dresden', 'Radebeul']],
+] as const)('labels stops by %s', (labelKind, expected) => {
+  const stops = [
+    buildStop('Postplatz', 0, 0),
+    buildStop('Altmarkt', 0, 100),
+    buildStop('Ost', 0, 200, 'Radebeul'),
+  ];
+
+  expect(
+    placeStops(stops, { ...OPTIONS, labelKind }).map(
+      ({ plate }) => plate?.label
+    )
+  ).toEqual(expected);
 });

@@ -5,24 +5,24 @@ import {
   type Size,
 } from '@/core/map/projection';
 
+import { getStopLabel, type LabelKind, type MapStop } from './stop-labels';
+
 export const MAX_STOP_MARKERS = 120;
 export const STOP_DOT_SIZE = 12;
-export const PLATE_GAP = 3;
 export const PLATE_PADDING = 6;
+
+/** Keeps the name readable while a vehicle waits at the stop. */
+const PLATE_GAP = 7;
 
 const PLATE_HEIGHT = 20;
 const PLATE_FONT_SIZE = 12;
-const MAX_PLATE_WIDTH = 190;
-const PLATE_SIDES = ['top', 'bottom', 'right', 'left'] as const;
+const MAX_PLATE_WIDTH = 220;
+const PLATE_SIDES = ['top', 'bottom'] as const;
 
 export type PlateSide = (typeof PLATE_SIDES)[number];
 
-export interface MapStop extends Coordinate {
-  readonly id: string;
-  readonly name: string;
-}
-
 export interface Plate extends Size {
+  readonly label: string;
   readonly side: PlateSide;
 }
 
@@ -32,11 +32,19 @@ export interface PlacedStop {
   readonly plate: Plate | null;
 }
 
+export interface Obstacle {
+  readonly coordinate: Coordinate;
+  readonly size: Size;
+}
+
 export interface StopLayoutOptions {
   readonly zoom: number;
   readonly stopSpacing: number;
   readonly plateSpacing: number;
+  readonly labelKind: LabelKind;
   readonly fontScale: number;
+  /** Other markers to keep clear of, each centred on its coordinate. */
+  readonly obstacles?: readonly Obstacle[];
 }
 
 /** A rectangle by its centre. */
@@ -60,19 +68,10 @@ function measurePlate(name: string, fontScale: number): Size {
   };
 }
 
-/** Returns the offset of the plate's centre from its stop. */
-export function getPlateOffset({ side, width, height }: Plate): Point {
-  const clearance = STOP_DOT_SIZE / 2 + PLATE_GAP;
-  switch (side) {
-    case 'top':
-      return { x: 0, y: -clearance - height / 2 };
-    case 'bottom':
-      return { x: 0, y: clearance + height / 2 };
-    case 'right':
-      return { x: clearance + width / 2, y: 0 };
-    case 'left':
-      return { x: -clearance - width / 2, y: 0 };
-  }
+/** Returns how far the plate's centre lies below its stop; negative above. */
+export function getPlateOffset({ side, height }: Plate): number {
+  const distance = STOP_DOT_SIZE / 2 + PLATE_GAP + height / 2;
+  return side === 'top' ? -distance : distance;
 }
 
 function overlapsAny(box: Box, others: readonly Box[], gap: number): boolean {
@@ -87,47 +86,63 @@ function overlapsAny(box: Box, others: readonly Box[], gap: number): boolean {
   return false;
 }
 
+interface Dot extends Box {
+  readonly stop: MapStop;
+  readonly label: string;
+}
+
 function placeDots(
   stops: readonly MapStop[],
-  { zoom, stopSpacing }: StopLayoutOptions
-): Map<MapStop, Box> {
-  const dotsByStop = new Map<MapStop, Box>();
-  const dots: Box[] = [];
-  const placedIds = new Set<string>();
+  obstacles: readonly Box[],
+  { zoom, stopSpacing, labelKind }: StopLayoutOptions
+): Dot[] {
+  const dots: Dot[] = [];
+  const placedKeys = new Set<string>();
   for (const stop of stops) {
-    if (placedIds.has(stop.id)) continue;
+    const label = getStopLabel(stop, labelKind, stops[0]?.town);
+    const key = labelKind === 'town' && label !== '' ? label : stop.id;
+    if (placedKeys.has(key)) continue;
     const { x, y } = projectCoordinate(stop, zoom);
-    const dot = { x, y, width: STOP_DOT_SIZE, height: STOP_DOT_SIZE };
+    const dot = {
+      x,
+      y,
+      width: STOP_DOT_SIZE,
+      height: STOP_DOT_SIZE,
+      stop,
+      label,
+    };
     if (overlapsAny(dot, dots, stopSpacing - STOP_DOT_SIZE)) continue;
-    placedIds.add(stop.id);
-    dotsByStop.set(stop, dot);
+    if (overlapsAny(dot, obstacles, 0)) continue;
+    placedKeys.add(key);
     if (dots.push(dot) === MAX_STOP_MARKERS) break;
   }
-  return dotsByStop;
+  return dots;
 }
 
 /**
- * Gives each stop a dot, and a plate on its first free side, while there is
- * room. A plate overlaps neither another plate nor a dot.
+ * Gives each stop a dot, and a plate above or else below it, while there is
+ * room. A plate overlaps no other plate, dot or obstacle.
  *
- * @param stops - In order of priority. A repeated ID is placed once.
+ * @param stops - In order of priority. A repeated ID or town label is placed once.
  */
 export function placeStops(
   stops: readonly MapStop[],
   options: StopLayoutOptions
 ): PlacedStop[] {
-  const dotsByStop = placeDots(stops, options);
-  const dots = [...dotsByStop.values()];
+  const obstacles = (options.obstacles ?? []).map(({ coordinate, size }) => ({
+    ...projectCoordinate(coordinate, options.zoom),
+    ...size,
+  }));
+  const dots = placeDots(stops, obstacles, options);
   const plates: Box[] = [];
 
-  return [...dotsByStop].map(([stop, dot]) => {
-    const { width, height } = measurePlate(stop.name, options.fontScale);
-    for (const side of stop.name === '' ? [] : PLATE_SIDES) {
-      const plate = { side, width, height };
-      const offset = getPlateOffset(plate);
-      const box = { x: dot.x + offset.x, y: dot.y + offset.y, width, height };
+  return dots.map(({ stop, label, x, y }) => {
+    const { width, height } = measurePlate(label, options.fontScale);
+    for (const side of label === '' ? [] : PLATE_SIDES) {
+      const plate = { label, side, width, height };
+      const box = { x, y: y + getPlateOffset(plate), width, height };
       if (overlapsAny(box, plates, options.plateSpacing)) continue;
-      if (overlapsAny(box, dots, 0)) continue;
+      if (overlapsAny(box, dots, 0) || overlapsAny(box, obstacles, 0)) continue;
       plates.push(box);
       return { stop, plate };
     }

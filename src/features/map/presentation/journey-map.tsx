@@ -49,9 +49,18 @@ export function JourneyMap({
     usePadding(padding)
   );
   const stops = useMemo(() => getJourneyStops(journey), [journey]);
+  const { zoom } = viewport.camera;
+  const lineMarkers = useMemo(
+    () => routes.flatMap((route) => buildLineMarkers(route, zoom)),
+    [routes, zoom]
+  );
   const markers = [
-    ...useStopMarkers(stops, viewport, EMPHASIZED_STOP_COUNT),
-    ...routes.flatMap((route) => buildLineMarkers(route, viewport.camera.zoom)),
+    ...useStopMarkers(stops, viewport, {
+      emphasizedCount: EMPHASIZED_STOP_COUNT,
+      labelKind: 'qualified',
+      obstacles: lineMarkers,
+    }),
+    ...lineMarkers,
     ...useLocationMarkers(),
   ];
 

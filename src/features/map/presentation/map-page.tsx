@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/core/components';
+import { BlurredSurface, IconButton, Text } from '@/core/components';
 import type { Insets } from '@/core/map/projection';
 import { navigateBack } from '@/core/navigation/navigate-back';
 import {
@@ -20,6 +20,7 @@ import { usePadding } from './hooks/use-viewport';
 import { MapStatusBar } from './map-status-bar';
 
 interface Props {
+  readonly title?: string;
   /** Renders the map, given the edges that the page covers. */
   readonly renderMap: (padding: Insets) => ReactNode;
   /** The content of the floating panel. */
@@ -27,7 +28,7 @@ interface Props {
 }
 
 /** A full-screen map with a back button and a panel, at the side when wide. */
-export function MapPage({ renderMap, children }: Props): ReactElement {
+export function MapPage({ title, renderMap, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -52,12 +53,21 @@ export function MapPage({ renderMap, children }: Props): ReactElement {
           { top, bottom, left, right: insets.right + spacing.md },
         ]}
       >
-        <IconButton
-          icon={ChevronLeft}
-          label={t('actions.back')}
-          variant="floating"
-          onPress={navigateBack}
-        />
+        <View style={styles.header}>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('actions.back')}
+            variant="floating"
+            onPress={navigateBack}
+          />
+          {title && (
+            <BlurredSurface radius={radii.full} style={styles.title}>
+              <Text role="heading" variant="cardTitle" numberOfLines={1}>
+                {title}
+              </Text>
+            </BlurredSurface>
+          )}
+        </View>
         <View
           style={[styles.panel, isWide && styles.sidePanel]}
           onLayout={({ nativeEvent }) =>
@@ -82,6 +92,12 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
+  },
+  header: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  title: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
   },
   panel: {
     maxHeight: '60%',

@@ -12,7 +12,7 @@ import {
 } from './canvas-marker';
 
 /** On a shorter ride, in points, the badge would cover the stops. */
-const MIN_RIDE_LENGTH = 110;
+const MIN_RIDE_LENGTH = 120;
 
 /** Returns the badge in the middle of a ride, if it has room at `zoom`. */
 export function buildLineMarkers(
@@ -31,7 +31,7 @@ export function buildLineMarkers(
   const marker = {
     id: `line:${id}`,
     coordinate: middle.coordinate,
-    size: { width: 80, height: 32 },
+    size: { width: 52, height: 30 },
     anchor: CENTER_ANCHOR,
     zIndex: MARKER_Z_INDEXES.compactVehicle,
     content: (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import type { Point, Size } from '@/core/map/projection';
+import type { MapMarker } from '@/core/map/map-view';
 import { type Colors, radii, spacing, typography } from '@/core/theme';
 
 import {
@@ -14,37 +14,26 @@ import { MARKER_SHADOW } from './canvas-marker';
 
 /** Room for the plate's shadow. */
 const FRAME_MARGIN = spacing.xs;
-const PLATE_ALIGNMENTS = {
-  top: 'center',
-  bottom: 'center',
-  right: 'flex-start',
-  left: 'flex-end',
-} as const;
 
-export interface StopFrame extends Size {
-  /** The centre of the dot within the frame. */
-  readonly dot: Point;
-}
-
-/** Returns the smallest frame around a stop's dot and plate. */
-export function getStopFrame(plate: Plate | null): StopFrame {
-  const radius = STOP_DOT_SIZE / 2;
-  const offset = plate ? getPlateOffset(plate) : { x: 0, y: 0 };
-  const halfWidth = (plate?.width ?? 0) / 2;
-  const halfHeight = (plate?.height ?? 0) / 2;
-  const dot = {
-    x: Math.max(radius, halfWidth - offset.x) + FRAME_MARGIN,
-    y: Math.max(radius, halfHeight - offset.y) + FRAME_MARGIN,
-  };
+/** Returns the smallest frame around a stop's dot and plate, anchored at the dot. */
+export function getStopFrame(
+  plate: Plate | null
+): Pick<MapMarker, 'size' | 'anchor'> {
+  const dotSide = STOP_DOT_SIZE / 2 + FRAME_MARGIN;
+  const plateSide = plate
+    ? Math.abs(getPlateOffset(plate)) + plate.height / 2 + FRAME_MARGIN
+    : dotSide;
+  const height = dotSide + plateSide;
   return {
-    dot,
-    width: dot.x + Math.max(radius, halfWidth + offset.x) + FRAME_MARGIN,
-    height: dot.y + Math.max(radius, halfHeight + offset.y) + FRAME_MARGIN,
+    size: { width: (plate?.width ?? STOP_DOT_SIZE) + 2 * FRAME_MARGIN, height },
+    anchor: {
+      x: 0.5,
+      y: (plate?.side === 'top' ? plateSide : dotSide) / height,
+    },
   };
 }
 
 interface Props {
-  readonly name: string;
   readonly plate: Plate | null;
   readonly fontScale: number;
   readonly isEmphasized: boolean;
@@ -53,69 +42,46 @@ interface Props {
 }
 
 export function StopGlyph({
-  name,
   plate,
   fontScale,
   isEmphasized,
   colors,
 }: Props): ReactElement {
-  const { dot } = getStopFrame(plate);
-  const offset = plate && getPlateOffset(plate);
-  const [background, foreground] = isEmphasized
+  const [backgroundColor, color] = isEmphasized
     ? [colors.text, colors.surface]
     : [colors.surface, colors.text];
+  const fontSize = typography.pill.fontSize * fontScale;
 
   return (
-    <>
-      <View
-        style={[
-          styles.dot,
-          {
-            left: dot.x - STOP_DOT_SIZE / 2,
-            top: dot.y - STOP_DOT_SIZE / 2,
-            backgroundColor: background,
-            borderColor: foreground,
-          },
-        ]}
-      />
-      {plate && offset && (
-        <View
-          style={{
-            position: 'absolute',
-            left: dot.x + offset.x - plate.width / 2,
-            top: dot.y + offset.y - plate.height / 2,
-            width: plate.width,
-            alignItems: PLATE_ALIGNMENTS[plate.side],
-          }}
-        >
-          <View
-            testID="stop-plate"
-            style={[styles.plate, { backgroundColor: background }]}
+    <View style={[styles.frame, plate?.side === 'top' && styles.reversed]}>
+      <View style={[styles.dot, { backgroundColor, borderColor: color }]} />
+      {plate && (
+        <View testID="stop-plate" style={[styles.plate, { backgroundColor }]}>
+          <Text
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[
+              typography.pill,
+              { color, fontSize, lineHeight: plate.height },
+            ]}
           >
-            <Text
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={[
-                typography.pill,
-                {
-                  color: foreground,
-                  fontSize: typography.pill.fontSize * fontScale,
-                  lineHeight: plate.height,
-                },
-              ]}
-            >
-              {name}
-            </Text>
-          </View>
+            {plate.label}
+          </Text>
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: FRAME_MARGIN,
+  },
+  reversed: { flexDirection: 'column-reverse' },
   dot: {
-    position: 'absolute',
     width: STOP_DOT_SIZE,
     height: STOP_DOT_SIZE,
     borderRadius: radii.full,

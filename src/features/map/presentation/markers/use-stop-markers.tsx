@@ -7,22 +7,30 @@ import { openStopBoard } from '@/core/navigation/routes';
 import { COMPACT_FONT_SCALE_LIMIT, palettes } from '@/core/theme';
 
 import { getDetailLevel } from '../../domain/detail-level';
-import { type MapStop, placeStops } from '../../domain/stop-layout';
+import type { LabelKind, MapStop } from '../../domain/stop-labels';
+import { type Obstacle, placeStops } from '../../domain/stop-layout';
 import { useMapAppearance } from '../hooks/use-map-appearance';
 import type { Viewport } from '../hooks/use-viewport';
 import { type CanvasMarker, MARKER_Z_INDEXES } from './canvas-marker';
 import { getStopFrame, StopGlyph } from './stop-glyph';
 
+interface Options {
+  /** How many of the first stops stand out. */
+  readonly emphasizedCount?: number;
+  /** Replaces the kind of label that the zoom implies. */
+  readonly labelKind?: LabelKind;
+  readonly obstacles?: readonly Obstacle[];
+}
+
 /**
  * Returns markers for those `stops` that have room, each opening its board.
  *
  * @param stops - In order of priority.
- * @param emphasizedCount - How many of the first `stops` stand out.
  */
 export function useStopMarkers(
   stops: readonly MapStop[],
   { camera: { zoom }, bounds }: Viewport,
-  emphasizedCount = 0
+  { emphasizedCount = 0, labelKind, obstacles }: Options = {}
 ): CanvasMarker[] {
   const { t } = useTranslation('map');
   const scheme = useMapAppearance().basemap.isDark ? 'dark' : 'light';
@@ -32,25 +40,29 @@ export function useStopMarkers(
   );
 
   return useMemo(() => {
+    const detail = getDetailLevel(zoom);
     const emphasizedStops = stops.slice(0, emphasizedCount);
     const placedStops = placeStops(
       stops.filter((stop) => isInsideBounds(stop, bounds)),
-      { ...getDetailLevel(zoom), zoom, fontScale }
+      {
+        ...detail,
+        labelKind: labelKind ?? detail.labelKind,
+        zoom,
+        fontScale,
+        obstacles,
+      }
     );
 
     return placedStops.map(({ stop, plate }) => {
-      const { dot, width, height } = getStopFrame(plate);
       const isEmphasized = emphasizedStops.includes(stop);
       const isStop = stop.name !== '';
       return {
         id: `stop:${stop.id}`,
         coordinate: stop,
-        size: { width, height },
-        anchor: { x: dot.x / width, y: dot.y / height },
+        ...getStopFrame(plate),
         zIndex: MARKER_Z_INDEXES[plate ? 'stopPlate' : 'stopDot'],
         content: (
           <StopGlyph
-            name={stop.name}
             plate={plate}
             fontScale={fontScale}
             isEmphasized={isEmphasized}
@@ -58,7 +70,7 @@ export function useStopMarkers(
           />
         ),
         contentKey: [
-          stop.name,
+          plate?.label,
           plate?.side,
           fontScale,
           isEmphasized,
@@ -70,5 +82,15 @@ export function useStopMarkers(
         onPress: isStop ? () => openStopBoard(stop.id) : undefined,
       };
     });
-  }, [stops, emphasizedCount, bounds, zoom, fontScale, scheme, t]);
+  }, [
+    stops,
+    emphasizedCount,
+    labelKind,
+    obstacles,
+    bounds,
+    zoom,
+    fontScale,
+    scheme,
+    t,
+  ]);
 }

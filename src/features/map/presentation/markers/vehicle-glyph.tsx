@@ -82,9 +82,16 @@ function LineName({
 }: VehicleGlyphProps & { readonly fontSize: number }): ReactElement {
   return (
     <Text
-      numberOfLines={1}
+      numberOfLines={name.split('\n').length}
       allowFontScaling={false}
-      style={[styles.name, { fontSize, color: getReadableTextColor(color) }]}
+      style={[
+        styles.name,
+        {
+          fontSize,
+          lineHeight: fontSize * 1.15,
+          color: getReadableTextColor(color),
+        },
+      ]}
     >
       {name}
     </Text>
@@ -100,6 +107,11 @@ function Caption(props: VehicleGlyphProps): ReactElement {
       <LineName {...props} fontSize={9.5} />
     </View>
   );
+}
+
+function getDiscFontSize(name: string): number {
+  if (name.length <= 2) return 13;
+  return name.length <= 4 ? 10.5 : 9;
 }
 
 function VehicleSymbol(props: VehicleGlyphProps): ReactElement {
@@ -118,7 +130,8 @@ function VehicleSymbol(props: VehicleGlyphProps): ReactElement {
           <View style={styles.discName}>
             <LineName
               {...props}
-              fontSize={name.length > 4 ? 8.5 : name.length > 2 ? 10.5 : 13}
+              name={name.length > 4 ? name.replace(' ', '\n') : name}
+              fontSize={getDiscFontSize(name)}
             />
           </View>
         </>
@@ -180,7 +193,12 @@ const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   halo: { borderRadius: radii.full, borderWidth: 1.5 },
   shape: { borderColor: OUTLINE_COLOR, boxShadow: MARKER_SHADOW },
-  name: { flexShrink: 1, fontFamily: fonts.bold, letterSpacing: -0.2 },
+  name: {
+    flexShrink: 1,
+    fontFamily: fonts.bold,
+    letterSpacing: -0.2,
+    textAlign: 'center',
+  },
   discName: { maxWidth: 31 },
   badge: {
     height: BADGE_HEIGHT,

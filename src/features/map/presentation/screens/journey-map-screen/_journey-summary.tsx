@@ -16,6 +16,8 @@ import { createThemedStyles, radii, sizes, spacing } from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
 import { getExpectedTime } from '@/core/transit/countdown';
 
+import { qualifyStopName } from '../../../domain/stop-labels';
+
 interface Props {
   readonly journey: Journey;
   /** Undefined for the whole journey. */
@@ -41,8 +43,17 @@ export function JourneySummary({
   const styles = useStyles();
   const { legs } = journey;
   const selectedLeg = legIndex === undefined ? undefined : legs[legIndex];
+  // On a journey between towns, each name has its town.
+  const [originTown, destinationTown] = [
+    legs[0]?.from.town,
+    legs.at(-1)?.to.town,
+  ];
+  const mainTown =
+    originTown === destinationTown || !originTown ? destinationTown : undefined;
   const getName = (endpoint?: Leg['from']): string =>
-    endpoint?.name || t('markers.location');
+    endpoint?.name
+      ? qualifyStopName(endpoint, mainTown)
+      : t('markers.location');
   const from = getName((selectedLeg ?? legs[0])?.from);
   const to = getName((selectedLeg ?? legs.at(-1))?.to);
 

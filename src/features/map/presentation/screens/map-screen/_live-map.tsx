@@ -25,7 +25,7 @@ import { useMapLayout } from './_use-map-layout';
 import { useLinePolylines, useNetworkStopMarkers } from './_use-network-layer';
 import { useVehicleLayer } from './_use-vehicle-layer';
 
-const INITIAL_ZOOM = 14;
+const INITIAL_ZOOM = 14.8;
 const CLOSE_ZOOM = 15.5;
 
 function getInitialCamera(areaId: AreaId, position: Position | null): Camera {

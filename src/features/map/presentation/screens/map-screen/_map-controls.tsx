@@ -173,7 +173,7 @@ const useStyles = createThemedStyles((colors) => ({
   banner: { borderRadius: radii.input, boxShadow: shadows.floating },
   buttons: {
     alignSelf: 'flex-end',
-    gap: spacing.sm,
+    gap: spacing.md,
     pointerEvents: 'box-none',
   },
   activeButton: { backgroundColor: colors.accent },

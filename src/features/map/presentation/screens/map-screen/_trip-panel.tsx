@@ -1,7 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useBottomInset } from '@/core/components';
 import { useHardwareBack } from '@/core/navigation/use-hardware-back';
 import {
   createThemedStyles,
@@ -9,6 +14,7 @@ import {
   shadows,
   sizes,
   spacing,
+  useColors,
 } from '@/core/theme';
 
 import type { Vehicle } from '../../../domain/vehicle';
@@ -16,6 +22,17 @@ import { useIsVisible } from '../../hooks/use-is-visible';
 import { TripHeader } from './_trip-header';
 import { TripStops } from './_trip-stops';
 import type { MapLayout } from './_use-map-layout';
+
+/** Hides the stops that would show below the floating tab bar. */
+function TabBarBackdrop(props: BottomSheetFooterProps): ReactElement {
+  const height = useBottomInset() - sizes.tabBar / 2;
+  const backgroundColor = useColors().surface;
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={{ height, backgroundColor }} />
+    </BottomSheetFooter>
+  );
+}
 
 interface Props {
   readonly vehicle: Vehicle;
@@ -59,6 +76,7 @@ export function TripPanel({
       topInset={top}
       enableDynamicSizing={false}
       enablePanDownToClose
+      footerComponent={TabBarBackdrop}
       backgroundStyle={[styles.surface, styles.sheet]}
       handleStyle={styles.handleArea}
       handleIndicatorStyle={styles.handle}

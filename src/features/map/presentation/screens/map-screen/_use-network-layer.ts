@@ -111,5 +111,7 @@ export function useNetworkStopMarkers({
     tripPath,
   ]);
 
-  return useStopMarkers(stops, viewport, searchedStop ? 1 : 0);
+  return useStopMarkers(stops, viewport, {
+    emphasizedCount: searchedStop ? 1 : 0,
+  });
 }

@@ -92,5 +92,5 @@ export function LinePicker({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingVertical: 0, overflow: 'hidden' },
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
 });

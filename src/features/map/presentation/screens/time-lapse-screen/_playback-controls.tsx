@@ -74,9 +74,8 @@ export function PlaybackControls({
         <Text testID="time-lapse-clock" variant="screenTitle" tabular>
           {clockTime}
         </Text>
-        {isLoading ? (
-          <Skeleton width={120} />
-        ) : (
+        {isLoading && <Skeleton width={120} />}
+        {vehicles.length > 0 && (
           <Text variant="detail" color="textMuted" tabular>
             {t('timeLapse.vehicles', {
               count: countRunningVehicles(vehicles, startTime + positionMs),

@@ -20,6 +20,9 @@ import { buildRoutePolylines } from '../../polylines';
 import type { PlaybackStore } from './_playback-store';
 import { usePlayback } from './_use-playback';
 
+/** The ends of the line's longest path. */
+const TERMINUS_COUNT = 2;
+
 interface PlaybackProps {
   readonly store: PlaybackStore;
   readonly line: Line;
@@ -72,9 +75,10 @@ export function TimeLapseMap({
   const appearance = useMapAppearance();
   const stopTree = useStopTree();
   const oneVehiclePerPath = useMemo(
-    () => [
-      ...new Map(vehicles.map((vehicle) => [vehicle.path, vehicle])).values(),
-    ],
+    () =>
+      [
+        ...new Map(vehicles.map((vehicle) => [vehicle.path, vehicle])).values(),
+      ].sort((a, b) => b.calls.length - a.calls.length),
     [vehicles]
   );
   const viewport = useFittedViewport(
@@ -100,7 +104,10 @@ export function TimeLapseMap({
       {...props}
       viewport={viewport}
       polylines={polylines}
-      stopMarkers={useStopMarkers(stops, viewport)}
+      stopMarkers={useStopMarkers(stops, viewport, {
+        emphasizedCount: TERMINUS_COUNT,
+        labelKind: 'qualified',
+      })}
     />
   );
 }

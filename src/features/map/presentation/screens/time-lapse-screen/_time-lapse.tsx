@@ -42,9 +42,7 @@ export function TimeLapse({ lines, initialLine }: Props): ReactElement {
     () => (trips.data ? buildVehicles(trips.data) : []),
     [trips.data]
   );
-  const hasNoTrips =
-    trips.data?.tracks.length === 0 ||
-    trips.failure?.code === 'date_outside_timetable';
+  const hasNoTrips = trips.data?.tracks.length === 0;
 
   function changeWindow(change: Partial<LineWindow>): void {
     const nextWindow = { ...lineWindow, ...change };
@@ -55,6 +53,7 @@ export function TimeLapse({ lines, initialLine }: Props): ReactElement {
   return (
     <>
       <MapPage
+        title={t('timeLapse.title')}
         renderMap={(padding) =>
           vehicles.length > 0 ? (
             <TimeLapseMap

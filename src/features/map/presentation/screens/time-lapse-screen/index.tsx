@@ -25,7 +25,10 @@ function TimeLapseLoader(): ReactElement {
 
   if (initialLine) return <TimeLapse lines={lines} initialLine={initialLine} />;
   return (
-    <MapPage renderMap={(padding) => <AreaMap padding={padding} />}>
+    <MapPage
+      title={t('timeLapse.title')}
+      renderMap={(padding) => <AreaMap padding={padding} />}
+    >
       <ServerStateView state={network} skeleton={<SkeletonList rowCount={3} />}>
         {() => (
           <EmptyState
