@@ -1,6 +1,8 @@
 package journey
 
 import (
+	"math/bits"
+
 	"bimmel/server/internal/realtime"
 	"bimmel/server/internal/timetable"
 )
@@ -17,19 +19,28 @@ type network struct {
 	horizons [directionCount]int32
 
 	routes []route
-	visits [directionCount]visitIndex
-	hops   [directionCount][][]hop
+	// visits is indexed by node, and hops by stop.
+	visits [directionCount]adjacency[visit]
+	hops   [directionCount]adjacency[hop]
 }
 
-// visit is a stop of a route at which a search can enter it. index counts in the order of that search.
+// visit is a stop of a route at which a search can enter it.
 type visit struct {
+	// index counts the stops of the route in the order of the search.
 	route, index int32
+	// entrySlots holds the times at which a run can be entered.
+	entrySlots timeSlots
 }
 
-// visitIndex holds the visits of node n in visits[offsets[n]:offsets[n+1]].
-type visitIndex struct {
-	offsets []int32
-	visits  []visit
+// timeSlots is a set of search times, rounded to 64 slots of about 34 minutes that repeat. Two sets without a
+// common slot have no common time.
+type timeSlots uint64
+
+func newTimeSlots(first, last int32) timeSlots {
+	const slotShift = 11
+	firstSlot, lastSlot := int(first>>slotShift), int(last>>slotShift)
+	slotCount := min(lastSlot-firstSlot+1, 64)
+	return timeSlots(bits.RotateLeft64(1<<slotCount-1, firstSlot))
 }
 
 // tripKey identifies a scheduled or an added trip on one service date.
@@ -37,11 +48,6 @@ type tripKey struct {
 	trip  timetable.TripIndex
 	date  timetable.Date
 	added *realtime.AddedTrip
-}
-
-func (n *network) getVisits(direction direction, node nodeIndex) []visit {
-	index := &n.visits[direction]
-	return index.visits[index.offsets[node]:index.offsets[node+1]]
 }
 
 func (n *network) resolveTrip(key tripKey) realtime.Run {
@@ -56,27 +62,20 @@ func (n *network) getOffset(date timetable.Date) int32 {
 	return int32(n.graph.timetable.DayStart(date) - n.epoch)
 }
 
-func buildVisitIndex(routes []route, nodeCount int, direction direction) visitIndex {
-	offsets := make([]int32, nodeCount+1)
-	for _, route := range routes {
-		for _, stop := range route.stops {
-			if stop.canEnter[direction] {
-				offsets[stop.node]++
-			}
-		}
-	}
-	for node := range nodeCount {
-		offsets[node+1] += offsets[node]
-	}
-	// Each offset now marks the end of its node's visits, and reaches their start as they are filled in.
-	visits := make([]visit, offsets[nodeCount])
+func buildVisits(routes []route, nodeCount int, direction direction) adjacency[visit] {
+	visits := make([][]visit, nodeCount)
 	for routeIndex, route := range routes {
 		for position, stop := range route.stops {
-			if stop.canEnter[direction] {
-				offsets[stop.node]--
-				visits[offsets[stop.node]] = visit{route: int32(routeIndex), index: int32(direction.convertIndex(position, len(route.stops)))}
+			if !stop.canEnter[direction] {
+				continue
 			}
+			added := visit{route: int32(routeIndex), index: int32(direction.convertIndex(position, len(route.stops)))}
+			for index := range route.runs {
+				time := route.runs[index].getEntryTime(direction, position)
+				added.entrySlots |= newTimeSlots(time, time)
+			}
+			visits[stop.node] = append(visits[stop.node], added)
 		}
 	}
-	return visitIndex{offsets: offsets, visits: visits}
+	return newAdjacency(visits)
 }

@@ -54,7 +54,7 @@ func buildNetwork(graph *transferGraph, overlay *realtime.Overlay, date timetabl
 		network.routes = append(network.routes, splitOvertakingRuns(group)...)
 	}
 	for direction := range directionCount {
-		network.visits[direction] = buildVisitIndex(network.routes, len(graph.nodes), direction)
+		network.visits[direction] = buildVisits(network.routes, len(graph.nodes), direction)
 	}
 	network.hops = buildHops(graph, network.routes)
 	return network

@@ -92,11 +92,11 @@ func (p *Planner) runOnWorker(ctx context.Context, search func(context.Context, 
 
 // buildRequest returns a request without sources and targets.
 func (w *worker) buildRequest(snapshot *feed.Snapshot, network *network, direction direction, filters Filters, start, now time.Time) searchRequest {
-	w.deadlines = fillSlice(w.deadlines, len(network.graph.nodes), network.horizons[direction])
+	w.deadlines = fillSlice(w.deadlines, len(network.graph.nodes), unreached)
 	if filters.StepFreeOnly {
 		for node, end := range network.graph.nodes {
 			if hasKnownBarrier(snapshot.Timetable, snapshot.Accessibility, end.Platform, now) {
-				w.deadlines[node] = -unreached
+				w.deadlines[node] = blocked
 			}
 		}
 	}

@@ -8,7 +8,10 @@ import (
 
 // maxSlowdownSeconds limits the cost of fewer transfers: a journey is dropped if another one leaves no earlier
 // and arrives more than this much sooner.
-const maxSlowdownSeconds = 45 * 60
+const maxSlowdownSeconds = 30 * 60
+
+// blocked is the deadline of a node that a search must not use.
+const blocked = -unreached
 
 // searchRequest is a Query in terms of a network. The comments in this file describe a forward request; a backward
 // request is its mirror image.
@@ -19,15 +22,14 @@ type searchRequest struct {
 	sources, targets  []transfer
 	// startTime is the earliest departure, as a search time of direction.
 	startTime int32
-	// deadlines holds the latest permitted time at each node: the end of the network, or -unreached if the
-	// rider cannot use the node.
+	// deadlines holds blocked for each node that the rider cannot use, and unreached for the others.
 	deadlines []int32
 }
 
-// candidate is an arrival time at which a Pareto-optimal journey may end.
+// candidate is an arrival time at which a Pareto-optimal journey ends.
 type candidate struct {
 	arrival int32
-	// deadlines prunes the backward run: the rider cannot be at a node earlier than the probe was.
+	// deadlines prunes the backward search: the rider cannot be at a node earlier than the probe was.
 	deadlines []int32
 }
 
@@ -41,26 +43,24 @@ type option struct {
 //
 // It runs rRAPTOR backward from the destination, once for each arrival time in ascending order. Forward probes
 // (plain RAPTOR) supply those times, so the window grows exactly as far as the service requires.
-// Invariant: each optimal journey is found by the probe at the start time, or by the probe just after the
-// departure of an optimal journey that arrives earlier. No arrival time is therefore skipped.
+// Invariant: the arrival time of each optimal journey is found by the probe at the start time, or by the probe just
+// after the departure of an optimal journey that arrives earlier. None is therefore skipped.
 type rangeSearch struct {
-	probe, profile raptor
+	request    searchRequest
+	candidates []candidate
+	options    []option
 
-	lowerBounds     lowerBounds
-	zeros, corridor []int32
-	request         searchRequest
-	candidates      []candidate
-	options         []option
+	// The fields below keep their memory between requests.
+	probe, profile   raptor
+	lowerBounds      lowerBounds
+	zeros, shortlist []int32
 }
 
 // findOptions returns the first limit options by arrival, and among equal arrivals by transfers.
 func (s *rangeSearch) findOptions(ctx context.Context, request searchRequest, limit int) ([]option, error) {
-	s.request, s.candidates, s.options = request, nil, nil
-	s.profile.reset(request.network, request.direction.reverse(), request.ticketCoveredOnly, request.targets, request.sources)
-	s.profile.targetTimes.improve(0, -request.startTime+1)
+	s.start(request)
+	s.profile.reset(&s.request, request.direction.reverse())
 	s.zeros = fillSlice(s.zeros, len(request.deadlines), 0)
-	s.profile.remaining = s.zeros
-	s.probe.remaining = s.lowerBounds.compute(request.network, request.direction, request.targets)
 	if err := s.addCandidates(ctx, request.startTime, -unreached); err != nil {
 		return nil, err
 	}
@@ -85,45 +85,69 @@ func (s *rangeSearch) findOptions(ctx context.Context, request searchRequest, li
 
 // findEarliestArrival returns the earliest arrival at the targets of request, or unreached.
 func (s *rangeSearch) findEarliestArrival(ctx context.Context, request searchRequest) (int32, error) {
-	s.request, s.options = request, nil
-	s.probe.remaining = s.lowerBounds.compute(request.network, request.direction, request.targets)
+	s.start(request)
 	err := s.runProbe(ctx, request.startTime)
 	return s.probe.targetTimes[MaxTransfers], err
 }
 
+func (s *rangeSearch) start(request searchRequest) {
+	s.request, s.candidates, s.options = request, nil, nil
+	s.lowerBounds.compute(request.network, request.direction, request.targets)
+}
+
+// release drops the references to the network, so that an idle search does not keep a replaced timetable alive.
+func (s *rangeSearch) release() {
+	s.request, s.candidates, s.options = searchRequest{}, nil, nil
+	s.probe.network, s.profile.network = nil, nil
+}
+
+// runProbe finds the earliest arrival of each round from departure.
 func (s *rangeSearch) runProbe(ctx context.Context, departure int32) error {
 	request := &s.request
-	bounds := unreachedTimes
-	bounds.improve(0, request.network.horizons[request.direction])
+	bounds := newRoundTimes(request.network.horizons[request.direction])
 	if len(s.options) > 0 {
-		s.corridor = fillSlice(s.corridor, len(request.deadlines), -unreached)
-		for node, labels := range s.profile.labels {
-			if labels.arrival.time != unreached || labels.ready.time != unreached {
-				s.corridor[node] = request.deadlines[node]
-			}
-		}
-		s.probe.reset(request.network, request.direction, request.ticketCoveredOnly, request.sources, request.targets)
-		s.probe.deadlines, s.probe.bounds = s.corridor, bounds
-		if err := s.probe.runRounds(ctx, departure); err != nil {
+		// The next journey mostly changes where an earlier one does. Trying only those nodes first is cheap, and
+		// its result bounds the full probe from the first round on.
+		s.probe.reset(request, request.direction)
+		if err := s.probe.runRounds(ctx, departure, pruning{s.buildShortlist(), s.lowerBounds.byNode, bounds}); err != nil {
 			return err
 		}
 		bounds = s.probe.bounds
 		bounds.improve(0, bounds[MaxTransfers]+maxSlowdownSeconds)
 	}
-	s.probe.reset(request.network, request.direction, request.ticketCoveredOnly, request.sources, request.targets)
-	s.probe.deadlines, s.probe.bounds = request.deadlines, bounds
-	return s.probe.runRounds(ctx, departure)
+	s.probe.reset(request, request.direction)
+	return s.probe.runRounds(ctx, departure, pruning{request.deadlines, s.lowerBounds.byNode, bounds})
+}
+
+// buildShortlist returns deadlines that permit only the nodes at and near which the options board and alight.
+func (s *rangeSearch) buildShortlist() []int32 {
+	request := &s.request
+	s.shortlist = fillSlice(s.shortlist, len(request.deadlines), blocked)
+	for _, option := range s.options {
+		for _, ride := range option.rides {
+			for _, node := range [...]nodeIndex{ride.getBoardingNode(), ride.getAlightingNode()} {
+				s.shortlist[node] = request.deadlines[node]
+				for _, transfer := range request.network.graph.getTransfers(forward, node) {
+					s.shortlist[transfer.node] = request.deadlines[transfer.node]
+				}
+			}
+		}
+	}
+	return s.shortlist
 }
 
 // addCandidates probes from departure and queues its arrivals that are later than lastArrival.
 func (s *rangeSearch) addCandidates(ctx context.Context, departure, lastArrival int32) error {
+	isProbed := slices.ContainsFunc(s.options, func(o option) bool { return o.departure+1 == departure && o.arrival < lastArrival })
+	if isProbed {
+		return nil
+	}
 	if err := s.runProbe(ctx, departure); err != nil {
 		return err
 	}
-	deadlines := make([]int32, len(s.probe.labels))
+	deadlines := make([]int32, len(s.request.deadlines))
 	for node := range deadlines {
-		label := &s.probe.labels[node]
-		deadlines[node] = -min(label.arrival.time, label.ready.time)
+		deadlines[node] = -min(s.probe.arrivalLabels[node].time, s.probe.readyLabels[node].time)
 	}
 	latestArrival := s.probe.targetTimes[MaxTransfers] + maxSlowdownSeconds
 	for round, arrival := range s.probe.targetTimes {
@@ -150,15 +174,17 @@ func (s *rangeSearch) insertCandidate(added candidate) {
 	s.candidates[index].deadlines = merged
 }
 
-// addOptions runs backward from the candidate. It records and returns the journeys that no earlier one dominates.
+// addOptions searches backward from the candidate. It records and returns the journeys that no earlier one
+// dominates: the profile's labels and target times reject the others.
 func (s *rangeSearch) addOptions(ctx context.Context, candidate candidate) ([]option, error) {
 	for _, option := range s.options {
 		if option.arrival+maxSlowdownSeconds < candidate.arrival {
 			s.profile.targetTimes.improve(0, -option.departure)
 		}
 	}
-	s.profile.deadlines = candidate.deadlines
-	if err := s.profile.runRounds(ctx, -candidate.arrival); err != nil {
+	bounds := s.profile.targetTimes
+	bounds.improve(0, -s.request.startTime)
+	if err := s.profile.runRounds(ctx, -candidate.arrival, pruning{candidate.deadlines, s.zeros, bounds}); err != nil {
 		return nil, err
 	}
 	previousCount := len(s.options)
@@ -172,10 +198,4 @@ func (s *rangeSearch) addOptions(ctx context.Context, candidate candidate) ([]op
 		}
 	}
 	return s.options[previousCount:], nil
-}
-
-// release drops the references to the network, so that an idle search does not keep a replaced timetable alive.
-func (s *rangeSearch) release() {
-	s.request, s.candidates, s.options = searchRequest{}, nil, nil
-	s.probe.network, s.profile.network = nil, nil
 }

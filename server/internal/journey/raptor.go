@@ -2,74 +2,43 @@ package journey
 
 import (
 	"context"
-	"math"
 	"slices"
 )
 
 // MaxTransfers is the highest number of transfers in a journey.
 const MaxTransfers = 7
 
-const (
-	// roundCount is the number of RAPTOR rounds. Round k finds the journeys with k transfers.
-	roundCount = MaxTransfers + 1
-	// unreached is later than any time, and leaves room to add a duration or to be negated.
-	unreached int32 = math.MaxInt32 / 2
-	noStep    int32 = -1
-)
-
-// roundTimes holds one time for each round. Invariant: no entry is later than the one before it.
-type roundTimes [roundCount]int32
-
-var unreachedTimes = roundTimes(slices.Repeat([]int32{unreached}, roundCount))
-
-func (t *roundTimes) improve(round int, time int32) {
-	for ; round < roundCount && time < t[round]; round++ {
-		t[round] = time
-	}
-}
-
-// label is a time at which a partial journey reaches a node, and the round in which it does.
-type label struct {
-	time, round int32
-}
-
-// improve replaces the label unless it dominates the given time and round. Within one run this keeps the earliest
-// time. Across runs it may forget a label of a later round, which costs some pruning but never a journey.
-func (l *label) improve(round int, time int32) bool {
-	if time >= l.time && int32(round) >= l.round {
-		return false
-	}
-	*l = label{time: time, round: int32(round)}
-	return true
-}
-
-type nodeLabels struct {
-	// arrival is when a ride gets here, and ready is when the rider can board the next one here.
-	arrival, ready label
-}
-
 // step is one ride of a partial journey, linked to the step before it.
 type step struct {
 	route, rank, entry, exit, previous int32
 }
 
+// pruning tells RAPTOR which labels cannot lead to a journey of interest. Ties are kept, so every journey that
+// equals the best one leaves labels.
+type pruning struct {
+	// deadlines holds the latest useful time at each node.
+	deadlines []int32
+	// remaining holds a lower bound on the time from each node to the target.
+	remaining []int32
+	// bounds holds the latest useful arrival at the target in each round. Each journey found lowers it.
+	bounds roundTimes
+}
+
 // raptor runs the rounds of RAPTOR (Delling, Pajor, Werneck: Round-Based Public Transit Routing, 2012).
-// Labels are kept until the next reset, so runs with decreasing start times form a range query (rRAPTOR).
-// All times are search times of its direction.
+// Labels are kept until the next reset, so calls of runRounds with decreasing start times form a range query
+// (rRAPTOR). All times are search times of its direction.
 type raptor struct {
 	network           *network
 	direction         direction
 	ticketCoveredOnly bool
 	sources, targets  []transfer
-	// deadlines holds, for each node, the latest time at which a label is of use. The caller sets it.
-	deadlines []int32
-	remaining []int32
-	bounds    roundTimes
+	pruning
 
-	labels []nodeLabels
+	// arrivalLabels holds when a ride gets to each node, and readyLabels when the rider can board there.
+	arrivalLabels, readyLabels []label
 	// targetTimes holds the earliest arrival at the target, the last walk included.
 	targetTimes roundTimes
-	// targetSteps holds the last step of the journey of each round, or noStep if the last run did not improve it.
+	// targetSteps holds the last step of the journey of each round, or noStep if the last call did not improve it.
 	targetSteps [roundCount]int32
 	steps       []step
 
@@ -78,80 +47,91 @@ type raptor struct {
 	queue          routeQueue
 }
 
-// reset prepares a new search. It reuses the memory of the previous one.
-func (r *raptor) reset(network *network, direction direction, ticketCoveredOnly bool, sources, targets []transfer) {
-	r.network, r.direction, r.ticketCoveredOnly = network, direction, ticketCoveredOnly
-	r.sources, r.targets = sources, targets
-	nodeCount := len(network.graph.nodes)
-	r.labels = fillSlice(r.labels, nodeCount, nodeLabels{arrival: label{time: unreached}, ready: label{time: unreached}})
-	r.targetTimes, r.bounds = unreachedTimes, unreachedTimes
+// reset prepares a new search in the memory of the previous one. Against the direction of request, the search leads
+// from its targets to its sources.
+func (r *raptor) reset(request *searchRequest, direction direction) {
+	r.network, r.direction, r.ticketCoveredOnly = request.network, direction, request.ticketCoveredOnly
+	r.sources, r.targets = request.sources, request.targets
+	if direction != request.direction {
+		r.sources, r.targets = r.targets, r.sources
+	}
+	nodeCount := len(r.network.graph.nodes)
+	r.arrivalLabels = fillSlice(r.arrivalLabels, nodeCount, label{time: unreached})
+	r.readyLabels = fillSlice(r.readyLabels, nodeCount, label{time: unreached})
+	r.targetTimes = newRoundTimes(unreached)
 	r.ready.reset(nodeCount)
 	r.arrived.reset(nodeCount)
-	r.queue.reset(len(network.routes))
+	r.queue.reset(len(r.network.routes))
 }
 
 // runRounds searches from the sources at startTime. It returns the error of ctx if that ends first.
-func (r *raptor) runRounds(ctx context.Context, startTime int32) error {
-	r.steps = r.steps[:0]
-	for round := range r.targetSteps {
-		r.targetSteps[round] = noStep
-	}
-	for _, source := range r.sources {
-		r.improveReady(0, source.node, startTime+source.seconds, noStep)
-	}
+func (r *raptor) runRounds(ctx context.Context, startTime int32, pruning pruning) error {
+	r.pruning, r.steps = pruning, r.steps[:0]
+	fillSlice(r.targetSteps[:], roundCount, noStep)
+	r.relaxTransfers(0, mark{time: startTime, step: noStep}, r.sources)
 	for round := 0; len(r.ready.nodes) > 0; round++ {
 		if err := ctx.Err(); err != nil {
 			return err
 		}
-		r.scanRoutes(round)
+		r.queueRoutes(round)
+		for _, route := range r.queue.routes {
+			r.scanRoute(round, route)
+		}
+		r.queue.clear()
 		r.ready.clear()
 		r.updateTarget(round)
+		// Transfers start only from arrivals by vehicle, so a journey never has two walks in a row.
 		if round < MaxTransfers {
-			r.relaxTransfers(round)
+			for _, node := range r.arrived.nodes {
+				if arrival := r.arrived.marks[node]; arrival.time+r.remaining[node] <= r.bounds[round+1] {
+					r.relaxTransfers(round+1, arrival, r.network.graph.getTransfers(r.direction, node))
+				}
+			}
 		}
 		r.arrived.clear()
 	}
 	return nil
 }
 
-func (r *raptor) scanRoutes(round int) {
+// queueRoutes queues the routes that may have a useful departure at a marked node.
+func (r *raptor) queueRoutes(round int) {
+	visits := &r.network.visits[r.direction]
 	for _, node := range r.ready.nodes {
-		for _, visit := range r.network.getVisits(r.direction, node) {
-			r.queue.add(visit)
+		slots := newTimeSlots(r.ready.marks[node].time, min(r.bounds[round]-r.remaining[node], r.deadlines[node]))
+		for _, visit := range visits.getList(int32(node)) {
+			if visit.entrySlots&slots != 0 {
+				r.queue.add(visit)
+			}
 		}
 	}
-	for _, route := range r.queue.routes {
-		r.scanRoute(round, route, r.queue.spans[route])
-	}
-	r.queue.clear()
 }
 
 // scanRoute rides along a route, always on the earliest run that can be caught at a marked node.
-func (r *raptor) scanRoute(round int, routeIndex int32, marked span) {
-	route, direction := &r.network.routes[routeIndex], r.direction
+func (r *raptor) scanRoute(round int, routeIndex int32) {
+	route, marked, direction, bound := &r.network.routes[routeIndex], r.queue.spans[routeIndex], r.direction, r.bounds[round]
 	var current *routeRun
 	boarding := step{route: routeIndex, rank: int32(len(route.runs))}
-	for index := int(marked.first); index < len(route.stops); index++ {
+	for index := int(marked.first); index < len(route.stops) && (current != nil || index <= int(marked.last)); index++ {
 		position := direction.convertIndex(index, len(route.stops))
 		stop := &route.stops[position]
+		node := stop.node
 		if r.ticketCoveredOnly && !stop.isTicketCovered {
 			current, boarding.rank = nil, int32(len(route.runs))
 			continue
 		}
-		if current == nil && index > int(marked.last) {
-			return
-		}
 		if current != nil && stop.canEnter[direction.reverse()] {
 			time := current.getExitTime(direction, position)
-			if time+r.remaining[stop.node] > r.bounds[round] {
+			if time+r.remaining[node] > bound {
+				// This run and all later ones are too late from here on. boarding.rank keeps them out.
 				current = nil
-			} else if time <= r.deadlines[stop.node] && r.labels[stop.node].arrival.improve(round, time) {
+			} else if !r.arrivalLabels[node].dominates(round, time) && time <= r.deadlines[node] {
 				boarding.exit = int32(position)
-				r.arrived.add(stop.node, mark{time: time, step: int32(len(r.steps))})
+				r.arrivalLabels[node] = label{time: time, round: int32(round)}
+				r.arrived.add(node, mark{time: time, step: int32(len(r.steps))})
 				r.steps = append(r.steps, boarding)
 			}
 		}
-		if ready := r.ready.marks[stop.node]; ready.time != unreached && stop.canEnter[direction] {
+		if ready := r.ready.marks[node]; ready.time != unreached && stop.canEnter[direction] {
 			if rank := route.findEarliestRun(direction, position, ready.time, int(boarding.rank)); rank < int(boarding.rank) {
 				current = route.getRun(direction, rank)
 				boarding.rank, boarding.entry, boarding.previous = int32(rank), int32(position), ready.step
@@ -171,28 +151,19 @@ func (r *raptor) updateTarget(round int) {
 	}
 }
 
-// relaxTransfers starts only from arrivals by vehicle, so a journey never has two walks in a row.
-func (r *raptor) relaxTransfers(round int) {
-	for _, node := range r.arrived.nodes {
-		arrival := r.arrived.marks[node]
-		for _, transfer := range r.network.graph.transfers[r.direction][node] {
-			r.improveReady(round+1, transfer.node, arrival.time+transfer.seconds, arrival.step)
+// relaxTransfers marks the nodes at which transfers from start let the rider board earlier in round.
+func (r *raptor) relaxTransfers(round int, start mark, transfers []transfer) {
+	labels, bound := r.readyLabels, r.bounds[round]
+	for _, transfer := range transfers {
+		node, time := transfer.node, start.time+transfer.seconds
+		if !labels[node].dominates(round, time) && time+r.remaining[node] <= bound && time <= r.deadlines[node] {
+			labels[node] = label{time: time, round: int32(round)}
+			r.ready.add(node, mark{time: time, step: start.step})
 		}
 	}
 }
 
-func (r *raptor) improveReady(round int, node nodeIndex, time, step int32) {
-	if r.isInTime(round, node, time) && r.labels[node].ready.improve(round, time) {
-		r.ready.add(node, mark{time: time, step: step})
-	}
-}
-
-// isInTime is RAPTOR's target pruning. It keeps ties, so every journey that equals the best one has labels.
-func (r *raptor) isInTime(round int, node nodeIndex, time int32) bool {
-	return time+r.remaining[node] <= r.bounds[round] && time <= r.deadlines[node]
-}
-
-// collectRides returns, in the order of travel, the rides of the journey that the last run found in round.
+// collectRides returns, in the order of travel, the rides of the journey that the last call found in round.
 func (r *raptor) collectRides(round int) []ride {
 	rides := make([]ride, 0, round+1)
 	for index := r.targetSteps[round]; index != noStep; index = r.steps[index].previous {

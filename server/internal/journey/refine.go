@@ -16,7 +16,7 @@ func refineRides(request *searchRequest, rides []ride) {
 func chooseTransferStop(request *searchRequest, inbound, outbound *ride) {
 	graph := request.network.graph
 	bestSpare := int32(-1)
-	if graph.stops[inbound.route.stops[inbound.alight].node] == graph.stops[outbound.route.stops[outbound.board].node] {
+	if graph.stops[inbound.getAlightingNode()] == graph.stops[outbound.getBoardingNode()] {
 		bestSpare = computeSpareSeconds(graph, *inbound, *outbound)
 	}
 	before, after := *inbound, *outbound
@@ -54,8 +54,8 @@ func chooseMiddleRun(graph *transferGraph, inbound ride, middle *ride, outbound 
 
 // computeSpareSeconds returns the gap minus the minimum transfer time. It is negative if the transfer is impossible.
 func computeSpareSeconds(graph *transferGraph, inbound, outbound ride) int32 {
-	for _, transfer := range graph.transfers[forward][inbound.route.stops[inbound.alight].node] {
-		if transfer.node == outbound.route.stops[outbound.board].node {
+	for _, transfer := range graph.getTransfers(forward, inbound.getAlightingNode()) {
+		if transfer.node == outbound.getBoardingNode() {
 			return outbound.run.getDeparture(outbound.board) - inbound.run.getArrival(inbound.alight) - transfer.seconds
 		}
 	}
@@ -68,5 +68,5 @@ func (r *searchRequest) canRideAt(route *route, position int) bool {
 }
 
 func (r *searchRequest) isBlocked(node nodeIndex) bool {
-	return r.deadlines[node] == -unreached
+	return r.deadlines[node] == blocked
 }

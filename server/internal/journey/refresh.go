@@ -46,12 +46,12 @@ func (p *Planner) findNextArrival(ctx context.Context, snapshot *feed.Snapshot, 
 		request := worker.buildRequest(snapshot, network, forward, journey.Filters, start, now)
 		request.targets = journey.To.findAccess(graph)
 		if isBroken {
-			request.sources = graph.transfers[forward][graph.findNode(call.getTransferEnd())]
+			request.sources = graph.getTransfers(forward, graph.findNode(call.getTransferEnd()))
 		} else {
 			for _, node := range graph.appendNodes(nil, call.Platform()) {
 				request.sources = append(request.sources, transfer{node: node})
 			}
-			request.sources = append(request.sources, graph.transfers[forward][call.Platform()]...)
+			request.sources = append(request.sources, graph.getTransfers(forward, nodeIndex(call.Platform()))...)
 		}
 		arrival, err := worker.search.findEarliestArrival(ctx, request)
 		if arrival != unreached {

@@ -142,3 +142,11 @@ type ride struct {
 	run           *routeRun
 	board, alight int
 }
+
+func (r *ride) getBoardingNode() nodeIndex {
+	return r.route.stops[r.board].node
+}
+
+func (r *ride) getAlightingNode() nodeIndex {
+	return r.route.stops[r.alight].node
+}

@@ -23,7 +23,7 @@ type transferGraph struct {
 	// stops holds the stop of each node.
 	stops []timetable.StopIndex
 	// transfers holds the outgoing transfers of each node for forward, and the incoming ones for backward.
-	transfers [directionCount][][]transfer
+	transfers [directionCount]adjacency[transfer]
 
 	ruleNodes           map[timetable.TransferEnd]nodeIndex
 	ruleNodesByPlatform map[timetable.PlatformIndex][]nodeIndex
@@ -49,12 +49,16 @@ func buildTransferGraph(tt *timetable.Timetable) *transferGraph {
 	for _, end := range graph.nodes {
 		graph.stops = append(graph.stops, tt.Platforms[end.Platform].Stop)
 	}
-	for direction := range graph.transfers {
-		graph.transfers[direction] = make([][]transfer, len(graph.nodes))
+	outgoing, incoming := make([][]transfer, len(graph.nodes)), make([][]transfer, len(graph.nodes))
+	for from, end := range graph.nodes {
+		for _, to := range graph.findTransferTargets(end.Platform) {
+			if seconds, ok := tt.FindMinTransferBetween(end, graph.nodes[to]); ok {
+				outgoing[from] = append(outgoing[from], transfer{node: to, seconds: seconds})
+				incoming[to] = append(incoming[to], transfer{node: nodeIndex(from), seconds: seconds})
+			}
+		}
 	}
-	for platform := range timetable.PlatformIndex(len(tt.Platforms)) {
-		graph.addTransfersFrom(platform)
-	}
+	graph.transfers[forward], graph.transfers[backward] = newAdjacency(outgoing), newAdjacency(incoming)
 	return graph
 }
 
@@ -72,7 +76,12 @@ func (g *transferGraph) addRuleNode(end timetable.TransferEnd) {
 	g.ruleNodesByPlatform[end.Platform] = append(g.ruleNodesByPlatform[end.Platform], node)
 }
 
-func (g *transferGraph) addTransfersFrom(platform timetable.PlatformIndex) {
+func (g *transferGraph) getTransfers(direction direction, node nodeIndex) []transfer {
+	return g.transfers[direction].getList(int32(node))
+}
+
+// findTransferTargets returns the nodes that a transfer from platform may lead to.
+func (g *transferGraph) findTransferTargets(platform timetable.PlatformIndex) []nodeIndex {
 	targets := g.appendNodes(nil, platform)
 	for _, footpath := range g.timetable.Platforms[platform].Footpaths {
 		targets = g.appendNodes(targets, footpath.Platform)
@@ -82,14 +91,7 @@ func (g *transferGraph) addTransfersFrom(platform timetable.PlatformIndex) {
 			targets = g.appendNodes(targets, rule.To)
 		}
 	}
-	for _, from := range g.appendNodes(nil, platform) {
-		for _, to := range targets {
-			if seconds, ok := g.timetable.FindMinTransferBetween(g.nodes[from], g.nodes[to]); ok {
-				g.transfers[forward][from] = append(g.transfers[forward][from], transfer{node: to, seconds: seconds})
-				g.transfers[backward][to] = append(g.transfers[backward][to], transfer{node: from, seconds: seconds})
-			}
-		}
-	}
+	return targets
 }
 
 // appendNodes appends every node of platform to nodes.

@@ -1,6 +1,41 @@
 package journey
 
-import "slices"
+import (
+	"math"
+	"slices"
+)
+
+const (
+	// roundCount is the number of RAPTOR rounds. Round k finds the journeys with k transfers.
+	roundCount = MaxTransfers + 1
+	// unreached is later than any time, and leaves room to add a duration or to be negated.
+	unreached int32 = math.MaxInt32 / 4
+	noStep    int32 = -1
+)
+
+// roundTimes holds one time for each round. Invariant: no entry is later than the one before it.
+type roundTimes [roundCount]int32
+
+func newRoundTimes(time int32) (times roundTimes) {
+	fillSlice(times[:], roundCount, time)
+	return times
+}
+
+func (t *roundTimes) improve(round int, time int32) {
+	for ; round < roundCount && time < t[round]; round++ {
+		t[round] = time
+	}
+}
+
+// label is a time at which a partial journey reaches a node, and the round in which it does. A node keeps only its
+// newest label. In a range query that may replace one of a later round, which costs pruning but never a journey.
+type label struct {
+	time, round int32
+}
+
+func (l label) dominates(round int, time int32) bool {
+	return l.time <= time && l.round <= int32(round)
+}
 
 // mark is the time at a marked node and the step that led there.
 type mark struct {
