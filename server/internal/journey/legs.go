@@ -11,9 +11,8 @@ import (
 func convertRides(network *network, rides []ride) []Ride {
 	converted := make([]Ride, 0, len(rides))
 	for _, ride := range rides {
-		first := 0
-		for _, key := range ride.run.trips {
-			trip := network.resolveTrip(key)
+		for index, first := ride.run.firstTrip, 0; first < ride.alight; index++ {
+			trip := network.resolveTrip(network.trips[index])
 			last := first + len(trip.Platforms) - 1
 			if board, alight := max(ride.board, first), min(ride.alight, last); board < alight {
 				converted = append(converted, Ride{Run: trip, Board: board - first, Alight: alight - first, StaysSeated: ride.board < first})

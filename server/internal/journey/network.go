@@ -19,6 +19,7 @@ type network struct {
 	horizons [directionCount]int32
 
 	routes []route
+	trips  []tripKey
 	// visits is indexed by node, and hops by stop.
 	visits [directionCount]adjacency[visit]
 	hops   [directionCount]adjacency[hop]

@@ -14,45 +14,41 @@ import (
 // networkBuilder groups runs by their stops. A group is a route in which runs may still overtake each other.
 type networkBuilder struct {
 	*network
-	timetable *timetable.Timetable
+	timetable           *timetable.Timetable
+	firstDate, lastDate timetable.Date
 
-	groups []*route
-	// patternGroups holds the runs that serve their pattern as scheduled, which nearly all do.
-	patternGroups []*route
-	otherGroups   map[string]*route
+	// regularRuns holds the runs that serve the current pattern as scheduled, which nearly all do.
+	regularRuns []routeRun
+	// groups holds the other runs, and groupsByStops indexes it.
+	groups        []*route
+	groupsByStops map[string]*route
 	// linkedTrips holds the trips with a stay-seated connection. They are added last, as chains.
 	linkedTrips []tripKey
 }
 
 func buildNetwork(graph *transferGraph, overlay *realtime.Overlay, date timetable.Date) *network {
-	tt := graph.timetable
+	tt, delays := graph.timetable, overlay.Delays()
 	network := &network{graph: graph, overlay: overlay, epoch: tt.DayStart(date)}
 	network.horizons = [directionCount]int32{forward: network.getOffset(date + 2), backward: -network.getOffset(date - 1)}
 
-	builder := networkBuilder{
-		network:       network,
-		timetable:     tt,
-		patternGroups: make([]*route, len(tt.Patterns)),
-		otherGroups:   map[string]*route{},
-	}
-	delays := overlay.Delays()
-	firstDate, lastDate := tt.DatesBetween(
+	builder := networkBuilder{network: network, timetable: tt, groupsByStops: map[string]*route{}}
+	builder.firstDate, builder.lastDate = tt.DatesBetween(
 		time.Unix(tt.DayStart(date-1)-int64(delays.Max), 0),
 		time.Unix(tt.DayStart(date+2)-int64(delays.Min), 0),
 	)
-	for serviceDate := firstDate; serviceDate <= lastDate; serviceDate++ {
-		builder.addScheduledTrips(serviceDate)
+	for pattern := range tt.Patterns {
+		builder.addPattern(&tt.Patterns[pattern])
 	}
 	for _, added := range overlay.AddedTrips() {
 		if key := (tripKey{trip: realtime.NoTrip, date: added.Date, added: added}); builder.isUsable(key) {
-			builder.addRun([]tripKey{key})
+			builder.addIrregularRun(key)
 		}
 	}
 	builder.addChains()
-
 	for _, group := range builder.groups {
-		network.routes = append(network.routes, splitOvertakingRuns(group)...)
+		builder.addRoutes(group.stops, group.runs)
 	}
+
 	for direction := range directionCount {
 		network.visits[direction] = buildVisits(network.routes, len(graph.nodes), direction)
 	}
@@ -60,72 +56,73 @@ func buildNetwork(graph *transferGraph, overlay *realtime.Overlay, date timetabl
 	return network
 }
 
-func (b *networkBuilder) addScheduledTrips(date timetable.Date) {
-	for trip := range timetable.TripIndex(len(b.timetable.Trips)) {
-		key := tripKey{trip: trip, date: date}
-		if !b.timetable.RunsOn(trip, date) || !b.isUsable(key) {
-			continue
+func (b *networkBuilder) addPattern(pattern *timetable.Pattern) {
+	tt := b.timetable
+	b.regularRuns = b.regularRuns[:0]
+	var regularKey tripKey
+	for date := b.firstDate; date <= b.lastDate; date++ {
+		for trip := pattern.FirstTrip; trip < pattern.FirstTrip+timetable.TripIndex(pattern.TripCount); trip++ {
+			switch key := (tripKey{trip: trip, date: date}); {
+			case !tt.RunsOn(trip, date) || !b.isUsable(key):
+			case len(tt.NextTrips(trip)) > 0 || len(tt.PreviousTrips(trip)) > 0:
+				b.linkedTrips = append(b.linkedTrips, key)
+			case b.isRegular(key):
+				b.regularRuns, regularKey = append(b.regularRuns, b.buildRun(key)), key
+			default:
+				b.addIrregularRun(key)
+			}
 		}
-		if len(b.timetable.NextTrips(trip)) > 0 || len(b.timetable.PreviousTrips(trip)) > 0 {
-			b.linkedTrips = append(b.linkedTrips, key)
-		} else {
-			b.addRun([]tripKey{key})
-		}
+	}
+	if len(b.regularRuns) > 0 {
+		b.addRoutes(b.buildStops(regularKey), b.regularRuns)
 	}
 }
 
 // isUsable reports whether the trip is not cancelled and overlaps the network's three days.
 func (b *networkBuilder) isUsable(key tripKey) bool {
-	departure, arrival := b.computeTimeSpan(key)
-	return !b.resolveTrip(key).IsCancelled && arrival >= -b.horizons[backward] && departure <= b.horizons[forward]
+	trip := b.resolveTrip(key)
+	departure, arrival := b.computeTimeSpan(&trip)
+	return !trip.IsCancelled && arrival >= -b.horizons[backward] && departure <= b.horizons[forward]
 }
 
 // computeTimeSpan returns the expected first departure and last arrival of the trip, as network times.
-func (b *networkBuilder) computeTimeSpan(key tripKey) (departure, arrival int32) {
-	trip, offset := b.resolveTrip(key), b.getOffset(key.date)
-	last := len(trip.StopTimes) - 1
+func (b *networkBuilder) computeTimeSpan(trip *realtime.Run) (departure, arrival int32) {
+	offset, last := b.getOffset(trip.Date), len(trip.StopTimes)-1
 	return offset + trip.StopTimes[0].Departure + trip.StopAt(0).DepartureDelay,
 		offset + trip.StopTimes[last].Arrival + trip.StopAt(last).ArrivalDelay
 }
 
-func (b *networkBuilder) addRun(trips []tripKey) {
-	first := b.resolveTrip(trips[0])
-	run := routeRun{stopTimes: first.StopTimes, trips: trips, offset: b.getOffset(first.Date)}
-	if len(trips) > 1 || first.Stops != nil {
-		run.stopTimes, run.offset = b.computeExpectedTimes(trips), 0
-	}
+// isRegular reports whether buildStops gives the same result for the scheduled trip as for its pattern in general.
+func (b *networkBuilder) isRegular(key tripKey) bool {
+	changesStop := func(stop realtime.StopUpdate) bool { return stop.IsSkipped || stop.HasNewPlatform }
+	update := b.overlay.FindUpdate(key.trip, key.date)
+	return !b.graph.hasTripRule[key.trip] && (update == nil || !slices.ContainsFunc(update.Stops, changesStop))
+}
 
-	var group *route
-	if len(trips) == 1 && b.followsPattern(first) {
-		pattern := b.timetable.Trips[first.Trip].Pattern
-		if b.patternGroups[pattern] == nil {
-			b.patternGroups[pattern] = b.addGroup(b.buildStops(trips))
-		}
-		group = b.patternGroups[pattern]
+func (b *networkBuilder) addIrregularRun(trips ...tripKey) {
+	stops := b.buildStops(trips...)
+	key := encodeStops(stops)
+	group := b.groupsByStops[key]
+	if group == nil {
+		group = &route{stops: stops}
+		b.groups, b.groupsByStops[key] = append(b.groups, group), group
+	}
+	group.runs = append(group.runs, b.buildRun(trips...))
+}
+
+// buildRun shares the stop times of the timetable unless real-time data or a chain changes them.
+func (b *networkBuilder) buildRun(trips ...tripKey) routeRun {
+	run := routeRun{firstTrip: int32(len(b.trips))}
+	b.trips = append(b.trips, trips...)
+	if first := b.resolveTrip(trips[0]); len(trips) == 1 && first.Stops == nil {
+		run.stopTimes, run.offset = first.StopTimes, b.getOffset(first.Date)
 	} else {
-		stops := b.buildStops(trips)
-		key := encodeStops(stops)
-		if b.otherGroups[key] == nil {
-			b.otherGroups[key] = b.addGroup(stops)
-		}
-		group = b.otherGroups[key]
+		run.stopTimes = b.computeExpectedTimes(trips)
 	}
-	group.runs = append(group.runs, run)
+	return run
 }
 
-func (b *networkBuilder) addGroup(stops []routeStop) *route {
-	group := &route{stops: stops}
-	b.groups = append(b.groups, group)
-	return group
-}
-
-// followsPattern reports whether buildStops gives the same result for trip as for its pattern's other trips.
-func (b *networkBuilder) followsPattern(trip realtime.Run) bool {
-	return !trip.IsAdded() && !b.graph.hasTripRule[trip.Trip] &&
-		!slices.ContainsFunc(trip.Stops, func(stop realtime.StopUpdate) bool { return stop.IsSkipped || stop.HasNewPlatform })
-}
-
-func (b *networkBuilder) buildStops(trips []tripKey) []routeStop {
+func (b *networkBuilder) buildStops(trips ...tripKey) []routeStop {
 	var stops []routeStop
 	for _, key := range trips {
 		trip := b.resolveTrip(key)
@@ -175,21 +172,19 @@ func (b *networkBuilder) computeExpectedTimes(trips []tripKey) []timetable.StopT
 	return stopTimes
 }
 
-// splitOvertakingRuns distributes the runs of group over routes in which none overtakes another.
-func splitOvertakingRuns(group *route) []route {
-	slices.SortFunc(group.runs, func(a, b routeRun) int { return cmp.Compare(a.getDeparture(0), b.getDeparture(0)) })
-	var routes []route
-	for remaining := group.runs; len(remaining) > 0; {
+// addRoutes distributes runs over routes in which none overtakes another. It overwrites runs.
+func (b *networkBuilder) addRoutes(stops []routeStop, runs []routeRun) {
+	slices.SortFunc(runs, func(a, b routeRun) int { return cmp.Compare(a.getDeparture(0), b.getDeparture(0)) })
+	for len(runs) > 0 {
 		var overtaking []routeRun
-		ordered := remaining[:1]
-		for _, run := range remaining[1:] {
+		ordered := runs[:1]
+		for _, run := range runs[1:] {
 			if ordered[len(ordered)-1].precedes(&run) {
 				ordered = append(ordered, run)
 			} else {
 				overtaking = append(overtaking, run)
 			}
 		}
-		routes, remaining = append(routes, newRoute(group.stops, ordered)), overtaking
+		b.routes, runs = append(b.routes, newRoute(stops, ordered)), overtaking
 	}
-	return routes
 }

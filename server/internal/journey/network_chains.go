@@ -1,7 +1,5 @@
 package journey
 
-import "slices"
-
 // maxChainsPerTrip bounds the number of chains through a trip, which repeated splitting and joining would
 // otherwise make exponential. A connection beyond the limit becomes an ordinary transfer.
 const maxChainsPerTrip = 8
@@ -35,7 +33,7 @@ func (b *networkBuilder) addChains() {
 			}
 		}
 		if !isExtended {
-			b.addRun(slices.Clone(chain))
+			b.addIrregularRun(chain...)
 		}
 	}
 	for _, key := range b.linkedTrips {
@@ -61,7 +59,7 @@ func (b *networkBuilder) findNextTrips(key tripKey) []tripKey {
 // continuesInTime reports whether next is expected to leave after previous arrives. Departures strictly increase
 // along a chain, so it has no cycle.
 func (b *networkBuilder) continuesInTime(previous, next tripKey) bool {
-	previousDeparture, previousArrival := b.computeTimeSpan(previous)
-	nextDeparture, _ := b.computeTimeSpan(next)
+	previousDeparture, previousArrival := b.computeTimeSpan(new(b.resolveTrip(previous)))
+	nextDeparture, _ := b.computeTimeSpan(new(b.resolveTrip(next)))
 	return nextDeparture >= previousArrival && nextDeparture > previousDeparture
 }

@@ -13,7 +13,7 @@ const (
 	// searchTimeout bounds one search.
 	searchTimeout = 3 * time.Second
 	// queueTimeout bounds the wait for a free worker.
-	queueTimeout = 250 * time.Millisecond
+	queueTimeout = 400 * time.Millisecond
 )
 
 // Errors of a Planner. A search that runs out of time returns context.DeadlineExceeded.

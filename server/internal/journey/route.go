@@ -78,7 +78,8 @@ type routeRun struct {
 	// stopTimes is parallel to route.stops. Adding offset gives network times.
 	stopTimes []timetable.StopTime
 	offset    int32
-	trips     []tripKey
+	// firstTrip indexes network.trips. The further trips of the run follow it.
+	firstTrip int32
 }
 
 func (r *routeRun) getArrival(position int) int32 {
