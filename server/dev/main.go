@@ -1,6 +1,6 @@
 // Command dev runs the real server on the demo network and fake providers. It needs no internet.
 //
-//	go run ./dev [-listen ADDRESS] [-time INSTANT] [-freeze] [-gtfs FILE [-bounds BOUNDS]] [-export-stops FILE]
+//	go run ./dev [-listen ADDRESS] [-time INSTANT] [-freeze] [-gtfs FILE [-realtime FILE] [-bounds BOUNDS]] [-export-stops FILE]
 package main
 
 import (
@@ -28,6 +28,7 @@ type options struct {
 	isFrozen  bool
 	// gtfsPath is empty for the demo network.
 	gtfsPath      string
+	realtimePath  string
 	region        geo.Bounds
 	stopIndexPath string
 }
@@ -50,7 +51,8 @@ func parseFlags() options {
 		return err
 	})
 	flag.BoolVar(&parsed.isFrozen, "freeze", false, "stop the clock and start with an empty database, for tests")
-	flag.StringVar(&parsed.gtfsPath, "gtfs", "", "GTFS `file` to serve instead of the demo network, without live data")
+	flag.StringVar(&parsed.gtfsPath, "gtfs", "", "GTFS `file` to serve instead of the demo network")
+	flag.StringVar(&parsed.realtimePath, "realtime", "", "GTFS-Realtime `file` for the -gtfs file")
 	flag.Func("bounds", "`west,south,east,north` of the region (default Saxony)", func(text string) (err error) {
 		parsed.region, err = geo.ParseBounds(text)
 		return err
@@ -66,6 +68,9 @@ func run(ctx context.Context, options options) (err error) {
 	}
 	if options.stopIndexPath != "" && options.gtfsPath == "" {
 		options.startTime, options.isFrozen = demoExportTime, true
+	}
+	if options.realtimePath != "" && options.gtfsPath == "" {
+		return errors.New("-realtime needs -gtfs")
 	}
 	sources, err := startSources(options)
 	if err != nil {

@@ -29,7 +29,7 @@ func startSources(options options) (*sources, error) {
 		if _, err := os.Stat(options.gtfsPath); err != nil {
 			return nil, fmt.Errorf("-gtfs: %w", err)
 		}
-		started.feeds = config.Feeds{GTFSURL: options.gtfsPath}
+		started.feeds = config.Feeds{GTFSURL: options.gtfsPath, RealtimeURL: options.realtimePath}
 	} else if err := started.startProviders(); err != nil {
 		return nil, err
 	}
