@@ -6,7 +6,6 @@ import (
 	"sync"
 	"time"
 
-	"bimmel/server/api"
 	"bimmel/server/internal/account"
 	"bimmel/server/internal/feed"
 	"bimmel/server/internal/journey"
@@ -16,8 +15,6 @@ import (
 
 // Server holds the dependencies of the handlers.
 type Server struct {
-	api.StrictServerInterface
-
 	Store        *feed.Store
 	FeedStatuses func() []feed.Status
 	Planner      *journey.Planner
