@@ -82,8 +82,8 @@ const pressButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).last().click();
 
 async function fillCredentials(page: Page): Promise<void> {
-  await page.locator('input').first().fill(EMAIL);
-  await page.locator('input').last().fill('a long password');
+  await page.locator('input:visible').first().fill(EMAIL);
+  await page.locator('input:visible').last().fill('a long password');
 }
 
 const ACCOUNT = { path: '/account', isSignedIn: true };

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, Card, ConfirmDialog, IconDisc, Text } from '@/core/components';
-import { sizes, spacing, type Tone } from '@/core/theme';
+import { spacing, type Tone } from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
 import { useFavourites } from '@/features/favourites';
 
@@ -75,7 +75,7 @@ export function AccountSyncCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View accessible aria-live="polite" style={styles.status}>
-        <IconDisc {...APPEARANCES[status]} diameter={sizes.touchTarget} />
+        <IconDisc {...APPEARANCES[status]} />
         <View style={styles.texts}>
           <Text variant="cardTitle">{t(`sync.${status}.title`)}</Text>
           <Text variant="detail" color="textMuted">
