@@ -15,7 +15,7 @@ export function BlurredSurface({
   children,
   ...viewProps
 }: Props): ReactElement {
-  const backgroundColor = useColors().surfaceTranslucent;
+  const colors = useColors();
   return (
     <View
       {...viewProps}
@@ -29,7 +29,17 @@ export function BlurredSurface({
           intensity={50}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[StyleSheet.absoluteFill, { backgroundColor }]} />
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            {
+              borderRadius: radius,
+              borderWidth: 1,
+              borderColor: colors.floatingBorder,
+              backgroundColor: colors.surfaceTranslucent,
+            },
+          ]}
+        />
       </View>
       {children}
     </View>

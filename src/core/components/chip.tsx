@@ -3,7 +3,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '@/core/theme';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+} from '@/core/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -47,6 +53,7 @@ export function Chip({
           variant="label"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           style={styles.label}
         >
           {label}

@@ -4,7 +4,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/core/i18n/use-language';
-import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '@/core/theme';
+import { sizes, spacing, typography } from '@/core/theme';
 import { formatClockTime, getBerlinDate } from '@/core/time/berlin-time';
 import { formatDay } from '@/core/time/format-day';
 import { useNowSelector } from '@/core/time/use-now';
@@ -60,18 +60,17 @@ export function Countdown({
   const valueProps = {
     variant: compact ? 'cardTitle' : 'headline',
     tabular: true,
-    maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
   } as const;
 
   return (
     <View style={styles.countdown}>
       {isLive && <LiveMark />}
       <Text
-        {...valueProps}
+        tabular
         variant="detail"
         color="textMuted"
         numberOfLines={1}
-        style={styles.line}
+        style={{ lineHeight: typography[valueProps.variant].lineHeight }}
       >
         {countdown.kind === 'now' && (
           <Text {...valueProps}>{t('countdown.now')}</Text>
@@ -100,5 +99,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,
   },
-  line: { lineHeight: 28 },
 });

@@ -19,6 +19,7 @@ export * from './segmented-control';
 export * from './server-state-view';
 export * from './sheet';
 export * from './skeleton';
+export * from './split-row';
 export * from './tab-bar';
 export * from './text';
 export * from './text-field';

@@ -3,13 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { palettes, sizes, spacing, type Tone, useColors } from '@/core/theme';
 
 import { Icon, IconDisc } from './icon';
+import { SplitRow } from './split-row';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const LARGE_FONT_SCALE = 1.5;
 
 interface RowContentProps {
   readonly title: string;
@@ -32,29 +35,30 @@ function RowContent({
   value,
   trailing,
 }: RowContentProps): ReactElement {
+  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   return (
     <>
-      {icon && <IconDisc icon={icon} tone={tone} />}
+      {!isLargeText && icon && <IconDisc icon={icon} tone={tone} />}
       {leading}
-      <View style={styles.texts}>
+      <SplitRow
+        trailing={
+          value ? (
+            <Text variant="paragraph" color="textMuted" style={styles.value}>
+              {value}
+            </Text>
+          ) : (
+            isLargeText && trailing
+          )
+        }
+      >
         <Text color={tone === 'danger' ? 'danger' : 'text'}>{title}</Text>
         {subtitle ? (
           <Text variant="detail" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      {value ? (
-        <Text
-          variant="paragraph"
-          color="textMuted"
-          numberOfLines={1}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      </SplitRow>
+      {(!isLargeText || Boolean(value)) && trailing}
     </>
   );
 }
@@ -156,6 +160,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { flexShrink: 1 },
 });

@@ -89,7 +89,9 @@ export function Screen({
             )
           }
         >
-          {scrollsHeader && header}
+          {scrollsHeader && (
+            <View style={styles.scrollingHeader}>{header}</View>
+          )}
           {children}
         </ScrollView>
       ) : (
@@ -111,6 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
   },
   header: { paddingBottom: spacing.md },
+  scrollingHeader: { gap: spacing.md, paddingTop: spacing.xs },
   scrollContent: { flexGrow: 1 },
   fixedContent: { flex: 1 },
   footer: { paddingTop: spacing.sm, gap: spacing.xs },

@@ -8,10 +8,13 @@ import { getDelayMinutes } from '@/core/transit/countdown';
 
 import { DelayText } from './countdown';
 import { Pill } from './pill';
+import { SplitRow } from './split-row';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const TIME_COLUMN_WIDTH = 48;
+/** Above this scale, stop names would break inside words. */
+const FONT_SCALE_LIMIT = 1.5;
 const DOT_DIAMETER = 16;
 const RAIL_WIDTH = 6;
 const ROW_PADDING = 11;
@@ -20,7 +23,7 @@ const DOT_CENTER = ROW_PADDING + 11;
 function useTimeColumnWidth(): number {
   return (
     TIME_COLUMN_WIDTH *
-    Math.min(Math.max(useWindowDimensions().fontScale, 1), 2)
+    Math.min(Math.max(useWindowDimensions().fontScale, 1), FONT_SCALE_LIMIT)
   );
 }
 
@@ -92,6 +95,7 @@ export function TimelineStop(props: TimelineStopProps): ReactElement {
     weight: isEmphasized ? 'bold' : 'medium',
     color: isPast || isCancelled ? 'textMuted' : 'text',
     strikethrough: isCancelled,
+    maxFontSizeMultiplier: FONT_SCALE_LIMIT,
   } as const;
   const delayMinutes = getDelayMinutes(delaySec);
   const spokenParts = [
@@ -134,21 +138,25 @@ export function TimelineStop(props: TimelineStopProps): ReactElement {
           ]}
         />
       </View>
-      <View style={[styles.content, styles.padded]}>
-        <Text {...textProps}>{name}</Text>
-        {subtitle ? (
-          <Text variant="detail" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-        {props.children}
-      </View>
-      <View style={styles.trailing}>
-        {isCancelled ? (
-          <Pill label={t('transit.cancelled')} tone="danger" />
-        ) : (
-          <PlatformPill {...props} />
-        )}
+      <View style={[styles.content, styles.nameColumn, styles.padded]}>
+        <SplitRow
+          alignsToStart
+          trailing={
+            isCancelled ? (
+              <Pill label={t('transit.cancelled')} tone="danger" />
+            ) : (
+              <PlatformPill {...props} />
+            )
+          }
+        >
+          <Text {...textProps}>{name}</Text>
+          {subtitle ? (
+            <Text variant="detail" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {props.children}
+        </SplitRow>
       </View>
     </Row>
   );
@@ -196,6 +204,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   content: { flex: 1 },
-  trailing: { paddingTop: ROW_PADDING - 1 },
+  nameColumn: { flexDirection: 'row' },
   platform: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

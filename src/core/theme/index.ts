@@ -1,4 +1,4 @@
 export * from './color-scheme';
 export * from './contrast';
 export * from './tokens';
-export * from './use-wide-layout';
+export * from './use-layout';

@@ -6,6 +6,8 @@ const LIGHT_COLORS = {
   /** A surface above `inputBackground`, such as the selected segment. */
   surfaceRaised: '#FFFFFF',
   surfaceTranslucent: '#FFFFFFD9',
+  /** Sets a floating surface off where a shadow cannot. */
+  floatingBorder: '#0000000A',
   inputBackground: '#E7E9E4',
   separator: '#E4E6E1',
   /** Handles, inactive tracks and outlines. */
@@ -34,6 +36,7 @@ const DARK_COLORS: Colors = {
   surface: '#1A1D1F',
   surfaceRaised: '#41474C',
   surfaceTranslucent: '#222628E0',
+  floatingBorder: '#FFFFFF1F',
   inputBackground: '#272B2E',
   separator: '#2C3033',
   outline: '#545B61',
@@ -98,6 +101,7 @@ export const sizes = {
   contentMaxWidth: 680,
   wideContentMaxWidth: 1040,
   sidePanel: 420,
+  narrowLayoutMaxWidth: 350,
   wideLayoutMinWidth: 900,
 } as const;
 

@@ -34,7 +34,8 @@ export function AreaMap({ areaId, selected }: Props): ReactElement {
           <Polygon
             key={id}
             points={AREA_OUTLINES[id]}
-            fill={id === areaId ? markColor : colors.inputBackground}
+            fill={id === areaId ? markColor : colors.outline}
+            fillOpacity={id === areaId ? 1 : 0.5}
             stroke={colors.surface}
             strokeLinejoin="round"
           />

@@ -23,11 +23,15 @@ export interface SearchEntry {
 }
 
 export function buildSearchIndex(stops: readonly Stop[]): SearchEntry[] {
+  const towns = new Set(stops.map((stop) => stop.town));
+  const townKeys = new Map(
+    [...towns].map((town) => [town, createSearchKey(town)])
+  );
   return stops.map((stop) => {
     const nameKey = createSearchKey(stop.name);
     return {
       stop,
-      key: ` ${nameKey} ${createSearchKey(stop.town)} `,
+      key: ` ${nameKey} ${townKeys.get(stop.town)} `,
       nameKey,
       baseScore:
         Math.log2(1 + stop.importance) +

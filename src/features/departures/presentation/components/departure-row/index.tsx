@@ -1,17 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Countdown,
   DelayText,
   LineBadge,
   Pill,
+  SplitRow,
   Text,
   Touchable,
 } from '@/core/components';
 import { openTrip } from '@/core/navigation/routes';
-import { sizes, spacing } from '@/core/theme';
+import { sizes, spacing, useNarrowLayout } from '@/core/theme';
 
 import type { BoardRow } from '../../../domain/board-rows';
 import { useDepartureSentence } from '../../use-departure-sentence';
@@ -30,16 +31,36 @@ export const DepartureRow = memo(function DepartureRow(
   const { departure, line, expectedTime, isStale, compact } = props;
   const { t } = useTranslation(['common', 'departures']);
   const { cancelled, delaySec, origin } = departure;
+  const isNarrow = useNarrowLayout();
 
   return (
     <Touchable
       testID="departure-row"
       aria-label={useDepartureSentence(props)}
       onPress={() => openTrip(departure)}
-      style={[styles.row, !compact && styles.fullRow]}
+      style={[
+        styles.row,
+        !compact && styles.fullRow,
+        isNarrow && styles.narrowRow,
+      ]}
     >
       <LineBadge line={line} label={departure.tripName} dimmed={cancelled} />
-      <View style={styles.texts}>
+      <SplitRow
+        trailing={
+          cancelled ? (
+            <Pill label={t('transit.cancelled')} tone="danger" />
+          ) : (
+            <>
+              {compact && <DelayText delaySec={delaySec} />}
+              <Countdown
+                expectedTime={expectedTime}
+                isLive={delaySec !== null && !isStale}
+                compact={compact || isNarrow}
+              />
+            </>
+          )
+        }
+      >
         <Text
           variant={compact ? 'body' : 'bodyStrong'}
           color={cancelled ? 'textMuted' : 'text'}
@@ -49,19 +70,7 @@ export const DepartureRow = memo(function DepartureRow(
           {origin ? t('departures:row.origin', { origin }) : departure.headsign}
         </Text>
         {!compact && <DepartureDetail departure={departure} line={line} />}
-      </View>
-      {cancelled ? (
-        <Pill label={t('transit.cancelled')} tone="danger" />
-      ) : (
-        <View style={styles.time}>
-          {compact && <DelayText delaySec={delaySec} />}
-          <Countdown
-            expectedTime={expectedTime}
-            isLive={delaySec !== null && !isStale}
-            compact={compact}
-          />
-        </View>
-      )}
+      </SplitRow>
     </Touchable>
   );
 });
@@ -73,12 +82,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
+  narrowRow: { gap: spacing.sm },
   fullRow: { minHeight: 64, paddingVertical: spacing.sm + spacing.xxs },
-  texts: { flex: 1, marginRight: -spacing.xs },
-  time: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs + spacing.xxs,
-  },
 });

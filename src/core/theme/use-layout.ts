@@ -6,3 +6,9 @@ import { sizes } from './tokens';
 export function useWideLayout(): boolean {
   return useWindowDimensions().width >= sizes.wideLayoutMinWidth;
 }
+
+/** Whether a small window or large text leaves too little room for columns of text. */
+export function useNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.narrowLayoutMaxWidth;
+}
