@@ -3,5 +3,6 @@ export { overlayLiveBoard } from './domain/live-overlay';
 export {
   type OfflineBoards,
   useOfflineBoards,
+  usePackIndex,
   usePacks,
 } from './presentation/use-offline';

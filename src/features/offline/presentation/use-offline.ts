@@ -9,6 +9,7 @@ import { useFavourites } from '@/features/favourites';
 import { useHasPlus, usePeriodicTask } from '@/features/plus';
 
 import type { OfflineStore } from '../data/offline-store';
+import type { PackIndex } from '../data/pack-repository';
 import { getPackBoard, hasPackExpired, type Pack } from '../domain/pack';
 
 export const [OfflineContext, useOfflineStore] =
@@ -27,12 +28,16 @@ export function useOfflinePackUpdates(): void {
   );
 }
 
+export function usePackIndex(): PackIndex {
+  return useStore(useOfflineStore(), (state) => state.packs);
+}
+
 /** Returns the readable packs of `stopIds` by stop ID; none without Plus. */
 export function usePacks(
   stopIds: readonly string[]
 ): Readonly<Record<string, Pack | undefined>> {
   const store = useOfflineStore();
-  const index = useStore(store, (state) => state.packs);
+  const index = usePackIndex();
   const hasPlus = useHasPlus();
   // A string, so that the effect depends on the IDs and not on the array's identity.
   const joinedStopIds = hasPlus

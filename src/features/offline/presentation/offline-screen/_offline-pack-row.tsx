@@ -75,7 +75,12 @@ export function OfflinePackRow({
           </Text>
         )}
         {failure && (
-          <Text variant="detail" weight="semibold" color="warning">
+          <Text
+            testID="offline-failure"
+            variant="detail"
+            weight="semibold"
+            color="warning"
+          >
             {t(`failures.${failure}`)}
           </Text>
         )}

@@ -39,7 +39,7 @@ export function OfflineScreen(): ReactElement {
   if (favourites.length === 0) {
     return (
       <Screen header={header}>
-        <Card>
+        <Card testID="offline-empty">
           <EmptyState
             icon={Star}
             title={t('empty.title')}

@@ -57,7 +57,7 @@ function PlusStatusCard(): ReactElement {
   const isInTrial = useSubscriptionStatus() === 'trial';
   const periodEnd = isInTrial ? trialEnds : expiresAt;
   return (
-    <Card style={styles.card}>
+    <Card testID="plus-status" style={styles.card}>
       <View accessible style={styles.status}>
         <Image
           source={require('@/assets/icons/default-thumbnail.png')}

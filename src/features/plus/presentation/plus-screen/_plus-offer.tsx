@@ -51,6 +51,7 @@ function PlusActions({
       <View>
         {plan && (
           <Button
+            testID="plus-purchase"
             label={
               plan.trialDays
                 ? t('actions.startTrial')
@@ -62,6 +63,7 @@ function PlusActions({
           />
         )}
         <Button
+          testID="plus-restore"
           variant="plain"
           compact
           label={t('actions.restore')}
@@ -116,7 +118,7 @@ export function PlusOffer(): ReactElement {
         />
       )}
       {plans.status === 'unavailable' && (
-        <Card style={styles.emptyCard}>
+        <Card testID="plus-unavailable" style={styles.emptyCard}>
           <EmptyState
             icon={Store}
             tone="neutral"

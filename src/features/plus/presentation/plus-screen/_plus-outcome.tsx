@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/core/components';
@@ -34,10 +35,12 @@ export function PlusOutcome(): ReactElement | null {
   if (operation.status !== 'finished') return null;
   const { outcome } = operation;
   return (
-    <Banner
-      {...APPEARANCES[outcome]}
-      title={t(`outcomes.${outcome}.title`)}
-      message={t(`outcomes.${outcome}.message`)}
-    />
+    <View testID="plus-outcome">
+      <Banner
+        {...APPEARANCES[outcome]}
+        title={t(`outcomes.${outcome}.title`)}
+        message={t(`outcomes.${outcome}.message`)}
+      />
+    </View>
   );
 }
