@@ -16,21 +16,43 @@ function loadScenes(): Scene[] {
     .flatMap((file) => loadModule(`./${file}`).scenes);
 }
 
-/** The browser has no text size setting, so this scales each text up to its `data-max-font-scale`. */
+/** Makes `useWindowDimensions` report the scale; react-native-web fixes it at 1. */
+async function reportFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.route(/\.bundle\?/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(
+      'fontScale: 1,',
+      `fontScale: ${fontScale},`
+    );
+    await route.fulfill({ response, body });
+  });
+}
+
+/** The browser has no text size setting, so this scales each text as far as its props allow. */
 async function scaleFonts(page: Page, fontScale: number): Promise<void> {
   await page.evaluate((scale) => {
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir], input')]
-      .filter((element) => element.closest('#root, [role=dialog]'))
-      .map((element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontSize, lineHeight };
-      });
+    function findLimit(element: HTMLElement): number {
+      let fiber = Object.entries(element).find(([key]) =>
+        key.startsWith('__reactFiber')
+      )?.[1];
+      for (; fiber; fiber = fiber.return) {
+        const props = fiber.memoizedProps;
+        if (props?.allowFontScaling === false) return 1;
+        if (props?.maxFontSizeMultiplier) return props.maxFontSizeMultiplier;
+      }
+      return scale;
+    }
+
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>(
+        '[dir=auto], [dir=auto] span, input'
+      ),
+    ].map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight };
+    });
     for (const { element, fontSize, lineHeight } of texts) {
-      const limit = element.closest<HTMLElement>('[data-max-font-scale]');
-      const factor = Math.min(
-        scale,
-        Number(limit?.dataset.maxFontScale ?? scale)
-      );
+      const factor = Math.min(scale, findLimit(element));
       element.style.fontSize = `calc(${fontSize} * ${factor})`;
       element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
     }
@@ -53,6 +75,7 @@ for (const variant of VARIANTS) {
             ? { width: height, height: width }
             : { width, height }
         );
+        if (variant.fontScale) await reportFontScale(page, variant.fontScale);
         await scene.open(page, variant);
         if (variant.fontScale) await scaleFonts(page, variant.fontScale);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
