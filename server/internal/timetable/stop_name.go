@@ -17,7 +17,7 @@ var (
 	// nonTown matches words that start street names.
 	nonTown = regexp.MustCompile(`^(?:Am|An|Auf|Im|In|Zu[mr]|Abzw\.?|Bahnhof|Fährstelle|Straße|Platz|(?:Alte|Neue|Große|Kleine|Obere|Untere)[rs]?)(?: |$)`)
 	// streetSuffix matches the rest of a name such as "Prager Straße".
-	streetSuffix = regexp.MustCompile(`^(?:Straße|Str\.?|Platz|Weg|Allee|Landstraße|Ring)(?:$|[ /(])`)
+	streetSuffix = regexp.MustCompile(`^(?:Straße|Str\.?|Platz|Weg|Allee|Landstraße|Ring)(?:$| ?[/(]| \p{Lu})`)
 
 	platformPrefix = regexp.MustCompile(`(?i)^(?:gleis|gl\.?|bahnsteig|bstg\.?|steig) ?(\d)`)
 	slugLetters    = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "ß", "ss")

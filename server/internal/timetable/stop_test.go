@@ -83,6 +83,7 @@ func TestNameIsSplitFromTown(t *testing.T) {
 		{"Bad Schandau Elbkai", "Bad Schandau Markt", "Bad Schandau", "Elbkai"},
 		{"Arnsdorf (b Dresden) Markt", "Arnsdorf (b Dresden) Schule", "Arnsdorf (b Dresden)", "Markt"},
 		{"Cotta b Pirna Gasthof", "Cotta b Pirna Schule", "Cotta b Pirna", "Gasthof"},
+		{"Dresden Straße des 17. Juni", "Dresden Albertplatz", "Dresden", "Straße des 17. Juni"},
 		{"Dresden-Neustadt", "Dresden Albertplatz", "", "Dresden-Neustadt"},
 		{"Radeberg", "Radeberg Markt", "", "Radeberg"},
 		{"Weißes Roß", "Markt", "", "Weißes Roß"},
