@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { AppRoot } from '@/app-root';
 import { createCommonAdapters } from '@/platform/common-adapters';
 import type { PhoneAdapters } from '@/platform/phone-adapters';
+import { registerAndroidWidget } from '@/platform/widgets/register-android-widget';
 import { createServices, type Services } from '@/services';
 
 import demoStopIndex from './demo-stops.json';
@@ -47,6 +48,7 @@ async function createDevServices(): Promise<Services> {
 
 const services = createDevServices();
 
+registerAndroidWidget(services);
 registerRootComponent(() => (
   <AppRoot services={services}>
     <DevMenu controls={devControls} />

@@ -17,12 +17,11 @@ void SplashScreen.preventAutoHideAsync();
 
 interface Props {
   readonly services: Promise<Services>;
-  /** Rendered above every route. */
   readonly children?: ReactNode;
 }
 
-/** The app. The splash screen stays until services and fonts are loaded. */
-export function AppRoot({
+/** Provides services and fonts. The splash screen stays until they are loaded. */
+export function AppProviders({
   services: pendingServices,
   children,
 }: Props): ReactElement | null {
@@ -45,10 +44,17 @@ export function AppRoot({
 
   return (
     <GestureHandlerRootView>
-      <ServicesProvider services={services}>
-        <ExpoRoot context={routes} />
-        {children}
-      </ServicesProvider>
+      <ServicesProvider services={services}>{children}</ServicesProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** The app, with `children` above every route. */
+export function AppRoot({ services, children }: Props): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routes} />
+      {children}
+    </AppProviders>
   );
 }

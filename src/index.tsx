@@ -8,6 +8,7 @@ import { createHouseAdSlot } from './features/plus/presentation/house-ad';
 import { createCommonAdapters } from './platform/common-adapters';
 import { createPhoneAdapters } from './platform/phone-adapters';
 import { unavailableBilling } from './platform/unavailable-billing';
+import { registerAndroidWidget } from './platform/widgets/register-android-widget';
 import { createServices } from './services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -25,4 +26,5 @@ const services = createServices({
   loadBundledStopIndex: () => require('@/assets/stop-index.json'),
 });
 
+registerAndroidWidget(services);
 registerRootComponent(() => <AppRoot services={services} />);

@@ -4,6 +4,8 @@ import type { Context, ReactElement, ReactNode } from 'react';
 import { LiveClientContext } from '@/core/live/use-live-subscription';
 import { CoreProvider } from '@/core/services/core-provider';
 import { AccountContext } from '@/features/account/presentation/use-account';
+import { AppIconContext } from '@/features/app-icon/presentation/app-icon-services';
+import { BoardContext } from '@/features/board/presentation/board-services';
 import { FavouritesContext } from '@/features/favourites/presentation/use-favourites';
 import { MapServicesContext } from '@/features/map/presentation/map-services';
 import { OfflineContext } from '@/features/offline/presentation/use-offline';
@@ -13,6 +15,7 @@ import { PlusContext } from '@/features/plus/presentation/plus-services';
 import { AppearanceProvider } from '@/features/settings/presentation/appearance-provider';
 import { SettingsContext } from '@/features/settings/presentation/use-settings';
 import { StopsContext } from '@/features/stops/presentation/use-stops';
+import { WidgetsContext } from '@/features/widgets/presentation/use-widgets';
 
 import type { Services } from './services';
 
@@ -39,6 +42,9 @@ export function ServicesProvider({ services, children }: Props): ReactElement {
     provideValue(PlusContext, services.plus),
     provideValue(AccountContext, services.account),
     provideValue(OfflineContext, services.offline),
+    provideValue(BoardContext, services.board),
+    provideValue(WidgetsContext, services.widgets),
+    provideValue(AppIconContext, services.appIconSwitcher),
     provideValue(LiveClientContext, services.live),
     provideValue(MapServicesContext, services.map),
   ];

@@ -9,6 +9,10 @@ import {
   createAccountServices,
 } from '@/features/account/data/account-services';
 import { createRecordClock } from '@/features/account/data/record-clock';
+import type { AppIconSwitcher } from '@/features/app-icon/domain/app-icon';
+import { createBoardStore } from '@/features/board/data/board-store';
+import type { KioskMode } from '@/features/board/domain/kiosk-mode';
+import type { BoardServices } from '@/features/board/presentation/board-services';
 import {
   createFavouritesStore,
   type FavouritesStore,
@@ -34,6 +38,11 @@ import {
 import { createRecentStopsStore } from '@/features/stops/data/recent-stops-store';
 import { createStopCatalogStore } from '@/features/stops/data/stop-catalog-store';
 import type { StopServices } from '@/features/stops/presentation/use-stops';
+import {
+  createWidgetService,
+  type WidgetService,
+} from '@/features/widgets/data/widget-service';
+import type { WidgetHost } from '@/features/widgets/domain/widget-snapshot';
 
 /** Everything that differs between a release, the dev entry point and tests. */
 export interface Adapters
@@ -41,6 +50,9 @@ export interface Adapters
   /** Replaces the WebSocket client. */
   readonly liveClient?: LiveClient;
   readonly loadBundledStopIndex: () => unknown;
+  readonly kioskMode: KioskMode;
+  readonly appIconSwitcher: AppIconSwitcher;
+  readonly widgetHost: WidgetHost;
 }
 
 export interface Services {
@@ -52,6 +64,9 @@ export interface Services {
   readonly plus: PlusServices;
   readonly account: AccountServices;
   readonly offline: OfflineStore;
+  readonly board: BoardServices;
+  readonly widgets: WidgetService;
+  readonly appIconSwitcher: AppIconSwitcher;
   readonly live: LiveClient;
   readonly map: MapServices;
 }
@@ -77,6 +92,15 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   };
   const plus = await createPlusServices(core.storage, adapters);
   const offline = await createOfflineStore(core);
+  const { kioskMode, widgetHost, appIconSwitcher } = adapters;
+  const board = { store: await createBoardStore(core.storage), kioskMode };
+  const widgets = await createWidgetService({
+    core,
+    favourites,
+    offline,
+    widgetHost,
+    entitlementStore: plus.entitlementStore,
+  });
   const live =
     adapters.liveClient ?? createLiveClient({ baseUrl: core.apiUrl });
   const map = { MapView: adapters.MapView };
@@ -99,6 +123,9 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     plus,
     account,
     offline,
+    board,
+    widgets,
+    appIconSwitcher,
     live,
     map,
   };

@@ -7,6 +7,7 @@ import type { Adapters } from '@/services';
 
 import { STOP_INDEX } from '../fakes/api-fixtures';
 import { createFakeLiveClient } from '../fakes/fake-live-client';
+import { inertDeviceAdapters } from '../fakes/inert-device-adapters';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { PreviewDateTimePicker } from '../preview/preview-date-time-picker';
 import { SvgMap } from '../svg-map';
@@ -27,6 +28,7 @@ export function createTestAdapters(): Adapters {
   return {
     ...createPlusAdapters(),
     ...createAccountAdapters(),
+    ...inertDeviceAdapters,
     apiUrl: 'https://api.test',
     appVersion: '1.0.0',
     clock: systemClock,
