@@ -2,14 +2,19 @@ package gtfs
 
 import (
 	"encoding/gob"
+	"errors"
 	"fmt"
 	"io"
+	"slices"
 
 	"github.com/klauspost/compress/gzip"
 )
 
 // cacheHeader carries the format version. Increase it whenever Feed or the import rules change.
-const cacheHeader = "bimmel-feed-cache 1\n"
+const cacheHeader = "bimmel-feed-cache 2\n"
+
+// tripBatchSize limits one gob message, which gob buffers whole when it encodes and decodes.
+const tripBatchSize = 1000
 
 // WriteCache writes feed in a form that ReadCache loads much faster than the original zip file.
 func WriteCache(destination io.Writer, feed *Feed) error {
@@ -17,7 +22,7 @@ func WriteCache(destination io.Writer, feed *Feed) error {
 		return fmt.Errorf("write feed cache: %w", err)
 	}
 	compressor := gzip.NewWriter(destination)
-	if err := gob.NewEncoder(compressor).Encode(feed); err != nil {
+	if err := encodeFeed(gob.NewEncoder(compressor), *feed); err != nil {
 		return fmt.Errorf("write feed cache: %w", err)
 	}
 	if err := compressor.Close(); err != nil {
@@ -40,12 +45,39 @@ func ReadCache(source io.Reader) (*Feed, error) {
 		return nil, fmt.Errorf("read feed cache: %w", err)
 	}
 	var feed Feed
-	if err := gob.NewDecoder(decompressor).Decode(&feed); err != nil {
-		return nil, fmt.Errorf("read feed cache: %w", err)
-	}
-	// gzip verifies its checksum at the end of the stream.
-	if _, err := io.Copy(io.Discard, decompressor); err != nil {
+	if err := decodeFeed(gob.NewDecoder(decompressor), &feed); err != nil {
 		return nil, fmt.Errorf("read feed cache: %w", err)
 	}
 	return &feed, nil
+}
+
+// encodeFeed writes feed without its trips, and then the trips in batches.
+func encodeFeed(encoder *gob.Encoder, feed Feed) error {
+	trips := feed.Trips
+	feed.Trips = nil
+	if err := encoder.Encode(feed); err != nil {
+		return err
+	}
+	for batch := range slices.Chunk(trips, tripBatchSize) {
+		if err := encoder.Encode(batch); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// decodeFeed reads to the end of the stream, where gzip verifies its checksum.
+func decodeFeed(decoder *gob.Decoder, feed *Feed) error {
+	if err := decoder.Decode(feed); err != nil {
+		return err
+	}
+	for {
+		var batch []Trip
+		if err := decoder.Decode(&batch); errors.Is(err, io.EOF) {
+			return nil
+		} else if err != nil {
+			return err
+		}
+		feed.Trips = append(feed.Trips, batch...)
+	}
 }
