@@ -60,6 +60,12 @@ test('slows down on a segment where the delay grows', () => {
   ).toEqual(matchCoordinate(51.0025, 13));
 });
 
+test('applies the next delay to a passed stop that the feed has dropped', () => {
+  expect(
+    estimateAt(buildNorthbound([null, 600, 600]), toTime('08:11'))?.coordinate
+  ).toEqual(matchCoordinate(51.005, 13));
+});
+
 test('never passes a stop early when a later stop has less delay', () => {
   expect(
     estimateAt(buildNorthbound([600, 600, null]), toTime('08:11'))?.coordinate

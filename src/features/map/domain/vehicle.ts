@@ -32,13 +32,18 @@ export interface VehiclePosition extends PathPosition {
   readonly delaySec: number | null;
 }
 
-/** A delay can put an event before its predecessor; it then happens with it. */
+/**
+ * Feeds drop the stops that a vehicle has passed, so a departure without a delay
+ * takes that of the next arrival. An event never precedes the one before it.
+ */
 function getEventTimes(calls: readonly TrackCall[]): number[] {
   const eventTimes: number[] = [];
   let latestSec = -Infinity;
-  for (const call of calls) {
+  for (const [index, call] of calls.entries()) {
+    const departureDelaySec =
+      call.departureDelaySec ?? calls[index + 1]?.arrivalDelaySec;
     const arrivalSec = call.plannedArrival + (call.arrivalDelaySec ?? 0);
-    const departureSec = call.plannedDeparture + (call.departureDelaySec ?? 0);
+    const departureSec = call.plannedDeparture + (departureDelaySec ?? 0);
     latestSec = Math.max(latestSec, arrivalSec);
     eventTimes.push(latestSec * 1000);
     latestSec = Math.max(latestSec, departureSec);
