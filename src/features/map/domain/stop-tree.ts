@@ -30,10 +30,13 @@ export function findStopsInBounds(
   { west, south, east, north }: Bounds,
   isIncluded: (stop: Stop) => boolean
 ): Stop[] {
-  const ranks = new Uint32Array(tree.range(west, south, east, north)).sort();
+  // Flagging ranks and reading them in order is several times faster than sorting.
+  const isInBounds = new Uint8Array(stopsByImportance.length);
+  for (const rank of tree.range(west, south, east, north)) isInBounds[rank] = 1;
+
   const stops: Stop[] = [];
-  for (const rank of ranks) {
-    const stop = stopsByImportance[rank];
+  for (let rank = 0; rank < isInBounds.length; rank++) {
+    const stop = isInBounds[rank] && stopsByImportance[rank];
     if (stop && isIncluded(stop)) stops.push(stop);
     if (stops.length === MAX_CANDIDATES) break;
   }
