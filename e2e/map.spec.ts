@@ -123,6 +123,18 @@ test('a vehicle opens its trip', async ({ page }) => {
   await expect(page.getByText(/^Position estimated from/)).toBeVisible();
 });
 
+test("dragging the trip's sheet down closes it", async ({ page }) => {
+  await openMap(page);
+  await selectVehicle(page);
+  const header = page.getByTestId('trip-header');
+  await header.hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 840, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(header).toBeHidden();
+});
+
 test('a searched stop opens its board from the map', async ({ page }) => {
   await openMap(page);
   await page.getByRole('searchbox').fill('wilder mann');

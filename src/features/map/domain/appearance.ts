@@ -118,7 +118,10 @@ export type DelayClass = keyof typeof DELAY_COLORS;
 const LATE_SEC = 60;
 const VERY_LATE_SEC = 300;
 const NEUTRAL_LINE_COLOR = '#8B949C';
-const MIN_LINE_CONTRAST = 1.2;
+const CONTRAST_FIXES = {
+  light: { minContrast: 1.3, target: '#000000', fraction: 0.14 },
+  dark: { minContrast: 2.2, target: '#FFFFFF', fraction: 0.3 },
+} as const;
 const FADED_OPACITY = 0.22;
 
 export function classifyDelay(delaySec: number | null): DelayClass {
@@ -136,26 +139,33 @@ export function getVehicleColor(
   return colors === 'mode' ? MODE_COLORS[line.mode] : line.color;
 }
 
-/** A line colour that would vanish on the basemap becomes grey. */
+/** Moves `from` by `fraction` towards `to`; both are `#RRGGBB`. */
+function mixColors(from: string, to: string, fraction: number): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const start = parseInt(from.slice(offset, offset + 2), 16);
+    const end = parseInt(to.slice(offset, offset + 2), 16);
+    const value = Math.round(start + (end - start) * fraction);
+    return value.toString(16).padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
+/** A colour that would vanish on the basemap is lightened or darkened. */
 export function getLineColor(
   line: Line,
   colors: MapColors,
-  basemap: Basemap
+  { land, isDark }: Basemap
 ): string {
   if (colors === 'delay') return NEUTRAL_LINE_COLOR;
-  if (colors === 'mode') return MODE_COLORS[line.mode];
-  return getContrastRatio(line.color, basemap.land) >= MIN_LINE_CONTRAST
-    ? line.color
-    : NEUTRAL_LINE_COLOR;
+  const color = colors === 'mode' ? MODE_COLORS[line.mode] : line.color;
+  const { minContrast, target, fraction } =
+    CONTRAST_FIXES[isDark ? 'dark' : 'light'];
+  return getContrastRatio(color, land) >= minContrast
+    ? color
+    : mixColors(color, target, fraction);
 }
 
 /** Returns an opaque tint of `color`, so that overlapping lines do not add up. */
 export function fadeColor(color: string, basemap: Basemap): string {
-  const channels = [1, 3, 5].map((start) => {
-    const foreground = parseInt(color.slice(start, start + 2), 16);
-    const background = parseInt(basemap.land.slice(start, start + 2), 16);
-    const value = background + (foreground - background) * FADED_OPACITY;
-    return Math.round(value).toString(16).padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
+  return mixColors(basemap.land, color, FADED_OPACITY);
 }

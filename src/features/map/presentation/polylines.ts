@@ -3,7 +3,7 @@ import type { MapPolyline } from '@/core/map/map-view';
 import type { Coordinate } from '@/core/map/projection';
 import { palettes } from '@/core/theme';
 
-import { fadeColor, getLineColor } from '../domain/appearance';
+import { fadeColor, getLineColor, MODE_COLORS } from '../domain/appearance';
 import type { LineShape } from '../domain/line-shapes';
 import { GROUP_OF_MODE } from '../domain/mode-groups';
 import type { ResolvedAppearance } from './hooks/use-map-appearance';
@@ -58,8 +58,7 @@ export function buildRoutePolylines(
   };
   if (!line) return [{ ...outline, width: ROUTE_WIDTH, isDotted: true }];
 
-  const color =
-    mapColors === 'mode' ? getLineColor(line, mapColors, basemap) : line.color;
+  const color = mapColors === 'mode' ? MODE_COLORS[line.mode] : line.color;
   return [
     { ...outline, width: ROUTE_CASING_WIDTH },
     { id, coordinates, color, width: ROUTE_WIDTH, zIndex: NETWORK_Z_INDEX + 2 },

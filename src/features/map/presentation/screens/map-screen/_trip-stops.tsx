@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,14 +7,14 @@ import {
   SkeletonList,
   TripTimeline,
 } from '@/core/components';
-import { openStopBoard } from '@/core/navigation/routes';
+import { openStopBoard, openTrip } from '@/core/navigation/routes';
 import { useNowSelector } from '@/core/time/use-now';
 import { useTrip } from '@/core/transit/use-trip';
 
 import { findNextStopIndex } from '../../../domain/trip-progress';
 import type { Vehicle } from '../../../domain/vehicle';
 
-/** The trip from the stop that the vehicle left last; earlier stops on request. */
+/** The trip from the stop that the vehicle left last. */
 export function TripStops({
   vehicle,
 }: {
@@ -22,11 +22,11 @@ export function TripStops({
 }): ReactElement {
   const { t } = useTranslation('map');
   const state = useTrip(vehicle.tripId, vehicle.serviceDate);
-  const [isExpanded, setIsExpanded] = useState(false);
+
   const nextIndex = useNowSelector((now) =>
     state.data ? findNextStopIndex(state.data, now) : 0
   );
-  const startIndex = isExpanded ? 0 : Math.max(nextIndex - 1, 0);
+  const startIndex = Math.max(nextIndex - 1, 0);
 
   return (
     <ServerStateView state={state} skeleton={<SkeletonList rowCount={4} />}>
@@ -42,8 +42,13 @@ export function TripStops({
             <Button
               compact
               variant="secondary"
-              label={t('trip.earlierStops', { count: startIndex })}
-              onPress={() => setIsExpanded(true)}
+              label={t('trip.allStops')}
+              onPress={() =>
+                openTrip({
+                  ...vehicle,
+                  stopSequence: trip.stops[nextIndex]?.stopSequence,
+                })
+              }
             />
           )}
         </>

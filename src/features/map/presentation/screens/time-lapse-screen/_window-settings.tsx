@@ -3,11 +3,10 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Chip,
-  ChipRow,
   Icon,
   LineBadge,
   ListCard,
@@ -67,21 +66,19 @@ export function WindowSettings({
         </Text>
         <Icon icon={ChevronsUpDown} size={sizes.iconMedium} color="textMuted" />
       </Touchable>
-      <ChipRow>
+      <View style={styles.chips}>
         <Chip
-          opensMenu
           icon={Calendar}
           label={`${formatDay(startTime, language)}, ${formatClockTime(startTime)}`}
           onPress={() => setOpenPicker('start')}
         />
         <Chip
-          opensMenu
           icon={Hourglass}
           label={t('timeLapse.hoursShort', { count: hours })}
           accessibilityLabel={t('timeLapse.hours', { count: hours })}
           onPress={() => setOpenPicker('hours')}
         />
-      </ChipRow>
+      </View>
       <DateTimePicker
         isOpen={openPicker === 'start'}
         mode="datetime"
@@ -118,4 +115,10 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
   },
   description: { flex: 1 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });
