@@ -36,21 +36,17 @@ function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const wrapsTrailing = isLargeText && !value;
+  const valueText = value ? (
+    <Text variant="paragraph" color="textMuted" style={styles.value}>
+      {value}
+    </Text>
+  ) : null;
   return (
     <>
       {!isLargeText && icon && <IconDisc icon={icon} tone={tone} />}
       {leading}
-      <SplitRow
-        trailing={
-          value ? (
-            <Text variant="paragraph" color="textMuted" style={styles.value}>
-              {value}
-            </Text>
-          ) : (
-            isLargeText && trailing
-          )
-        }
-      >
+      <SplitRow trailing={valueText ?? (wrapsTrailing && trailing)}>
         <Text color={tone === 'danger' ? 'danger' : 'text'}>{title}</Text>
         {subtitle ? (
           <Text variant="detail" color="textMuted">
@@ -58,7 +54,7 @@ function RowContent({
           </Text>
         ) : null}
       </SplitRow>
-      {(!isLargeText || Boolean(value)) && trailing}
+      {!wrapsTrailing && trailing}
     </>
   );
 }

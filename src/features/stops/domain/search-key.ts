@@ -1,4 +1,4 @@
-/** Lower-cases, and folds "ö", "oe" and "o" into one spelling. */
+/** Lower-cases, and folds "ö", "oe" and "o" into one spelling. The "ue" of "Aue" is no umlaut. */
 function normalizeText(text: string): string {
   return text
     .toLowerCase()
@@ -6,7 +6,8 @@ function normalizeText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ß/g, 'ss')
     .replace(/ł/g, 'l')
-    .replace(/([aou])e/g, '$1')
+    .replace(/([ao])e/g, '$1')
+    .replace(/(?<![ae])ue/g, 'u')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }

@@ -15,6 +15,9 @@ const STOPS = [
   ['Postplatz', 'Dresden', 'dresden', 2000],
   ['Neustadt (Sachs)', '', 'dresden', 40, true],
   ['Bahnhof Neustadt', 'Dresden', 'dresden', 2200, true],
+  ['Augsburger Straße', 'Dresden', 'dresden', 640],
+  ['Aue (Sachs)', '', 'chemnitz', 60, true],
+  ['Bühlau', 'Dresden', 'dresden', 600],
   ['Lennéplatz', 'Dresden', 'dresden', 1500],
 ].map(([name, town, areaId, importance, isRailStation = false]) =>
   buildStop({
@@ -44,6 +47,8 @@ test.each([
   ['pragerstr', 'Dresden Prager Straße'],
   ['walpurgisstraße', 'Dresden Walpurgisstr.'],
   ['postplatz dresden', 'Dresden Postplatz'],
+  ['aue', 'Aue (Sachs)'],
+  ['buehlau', 'Dresden Bühlau'],
   ['lenneplatz', 'Dresden Lennéplatz'],
 ])('"%s" finds %s first', (query, expectedId) => {
   expect(searchStopIds(query)[0]).toBe(expectedId);
