@@ -44,7 +44,10 @@ export function AccountSyncCard(): ReactElement {
       case 'failed':
         return describeFailure(progress.failure);
       case 'synced':
-        return `${t('sync.favouriteCount', { count: favouriteCount })} · ${formatClockTime(progress.syncedAt)}`;
+        return t('sync.synced.detail', {
+          count: favouriteCount,
+          time: formatClockTime(progress.syncedAt),
+        });
       default:
         return t(`sync.${progress.status}.detail`);
     }
