@@ -1,0 +1,1 @@
+export { DisruptionsScreen as default } from '@/features/disruptions/presentation/screens/disruptions-screen';

@@ -1,0 +1,1 @@
+export { DisruptionScreen as default } from '@/features/disruptions/presentation/screens/disruption-screen';

@@ -1,0 +1,1 @@
+export { DisruptionBanner } from './presentation/disruption-banner';
