@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,6 +8,7 @@ import { formatClockTime } from '@/core/time/berlin-time';
 import { getDelayMinutes } from '@/core/transit/countdown';
 
 import { DelayText } from './countdown';
+import { Icon } from './icon';
 import { Pill } from './pill';
 import { SplitRow } from './split-row';
 import { Text } from './text';
@@ -165,12 +167,15 @@ export function TimelineStop(props: TimelineStopProps): ReactElement {
 interface TimelineSegmentProps {
   /** The rail's colour. Without it there is no rail, as on a walk. */
   readonly color?: string;
+  /** Drawn in the rail's column. */
+  readonly icon?: LucideIcon;
   readonly children: ReactNode;
 }
 
 /** Content between two stops, aligned with their names. */
 export function TimelineSegment({
   color,
+  icon,
   children,
 }: TimelineSegmentProps): ReactElement {
   return (
@@ -180,6 +185,7 @@ export function TimelineSegment({
         <View
           style={[styles.rail, styles.middle, { backgroundColor: color }]}
         />
+        {icon && <Icon icon={icon} size={DOT_DIAMETER} color="textMuted" />}
       </View>
       <View style={styles.content}>{children}</View>
     </View>
