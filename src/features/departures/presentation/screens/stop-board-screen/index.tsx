@@ -14,6 +14,7 @@ import {
   SkeletonList,
 } from '@/core/components';
 import { formatClockTime } from '@/core/time/berlin-time';
+import { DisruptionBanner } from '@/features/disruptions';
 import { useFavourite } from '@/features/favourites';
 import { useStop } from '@/features/stops';
 
@@ -85,6 +86,16 @@ function StopBoard({ stopId }: { readonly stopId: string }): ReactElement {
         />
       )}
       {state.status === 'loading' && <Skeleton height={36} />}
+      {state.data && (
+        <DisruptionBanner
+          stop={state.data.stop}
+          lineIds={
+            lineFilter.length > 0
+              ? lineFilter
+              : state.data.lines.map((line) => line.id)
+          }
+        />
+      )}
       {range.time && (
         <Banner
           icon={Clock}
