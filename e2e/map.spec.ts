@@ -145,7 +145,7 @@ test('a searched stop opens its board from the map', async ({ page }) => {
   await page
     .getByRole('button', { name: 'Stop Wilder Mann' })
     .getByTestId('stop-plate')
-    .dispatchEvent('click');
+    .click();
 
   await expect(page).toHaveURL(/\/stop\/de(:|%3A)14612(:|%3A)253/);
 });

@@ -7,7 +7,7 @@ export function getVehicleMarkers(page: Page): Locator {
 /** Presses the vehicle nearest the map's centre, which is drawn first. */
 export async function selectVehicle(page: Page): Promise<void> {
   // A moving marker never passes Playwright's stability check.
-  await getVehicleMarkers(page).first().dispatchEvent('click');
+  await getVehicleMarkers(page).first().click({ force: true });
   await page.getByTestId('trip-header').waitFor();
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapPolyline, MarkerAnimation } from '@/core/map/map-view';
@@ -32,7 +32,7 @@ export function MapCanvas({
   const { basemap } = useMapAppearance();
   const markersRef = useRef(markers);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     markersRef.current = markers;
   }, [markers]);
 

@@ -1,6 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -73,7 +72,6 @@ export function WindowSettings({
           onPress={() => setOpenPicker('start')}
         />
         <Chip
-          icon={Hourglass}
           label={t('timeLapse.hoursShort', { count: hours })}
           accessibilityLabel={t('timeLapse.hours', { count: hours })}
           onPress={() => setOpenPicker('hours')}
