@@ -33,12 +33,12 @@ type visit struct {
 	entrySlots timeSlots
 }
 
-// timeSlots is a set of search times, rounded to 64 slots of about 34 minutes that repeat. Two sets without a
+// timeSlots is a set of search times, rounded to 64 slots of about 17 minutes that repeat. Two sets without a
 // common slot have no common time.
 type timeSlots uint64
 
 func newTimeSlots(first, last int32) timeSlots {
-	const slotShift = 11
+	const slotShift = 10
 	firstSlot, lastSlot := int(first>>slotShift), int(last>>slotShift)
 	slotCount := min(lastSlot-firstSlot+1, 64)
 	return timeSlots(bits.RotateLeft64(1<<slotCount-1, firstSlot))

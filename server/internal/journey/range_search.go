@@ -105,6 +105,13 @@ func (s *rangeSearch) release() {
 func (s *rangeSearch) runProbe(ctx context.Context, departure int32) error {
 	request := &s.request
 	bounds := newRoundTimes(request.network.horizons[request.direction])
+	for _, option := range s.options {
+		// The probe after an option that leaves later covers all journeys with as many transfers or more.
+		if option.departure >= departure {
+			bounds.improve(len(option.rides)-1, -unreached)
+			bounds.improve(0, option.arrival+maxSlowdownSeconds)
+		}
+	}
 	if len(s.options) > 0 {
 		// The next journey mostly changes where an earlier one does. Trying only those nodes first is cheap, and
 		// its result bounds the full probe from the first round on.
@@ -113,7 +120,7 @@ func (s *rangeSearch) runProbe(ctx context.Context, departure int32) error {
 			return err
 		}
 		bounds = s.probe.bounds
-		bounds.improve(0, bounds[MaxTransfers]+maxSlowdownSeconds)
+		bounds.improve(0, s.probe.targetTimes[MaxTransfers]+maxSlowdownSeconds)
 	}
 	s.probe.reset(request, request.direction)
 	return s.probe.runRounds(ctx, departure, pruning{request.deadlines, s.lowerBounds.byNode, bounds})

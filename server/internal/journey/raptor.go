@@ -109,31 +109,34 @@ func (r *raptor) queueRoutes(round int) {
 // scanRoute rides along a route, always on the earliest run that can be caught at a marked node.
 func (r *raptor) scanRoute(round int, routeIndex int32) {
 	route, marked, direction, bound := &r.network.routes[routeIndex], r.queue.spans[routeIndex], r.direction, r.bounds[round]
+	stops, marks, labels, remaining := route.stops, r.ready.marks, r.arrivalLabels, r.remaining
 	var current *routeRun
 	boarding := step{route: routeIndex, rank: int32(len(route.runs))}
-	for index := int(marked.first); index < len(route.stops) && (current != nil || index <= int(marked.last)); index++ {
-		position := direction.convertIndex(index, len(route.stops))
-		stop := &route.stops[position]
+	previousStart := route.getPreviousStart(direction, len(route.runs))
+	for index := int(marked.first); index < len(stops) && (current != nil || index <= int(marked.last)); index++ {
+		position := direction.convertIndex(index, len(stops))
+		stop := &stops[position]
 		node := stop.node
 		if r.ticketCoveredOnly && !stop.isTicketCovered {
-			current, boarding.rank = nil, int32(len(route.runs))
+			current, boarding.rank, previousStart = nil, int32(len(route.runs)), route.getPreviousStart(direction, len(route.runs))
 			continue
 		}
 		if current != nil && stop.canEnter[direction.reverse()] {
 			time := current.getExitTime(direction, position)
-			if time+r.remaining[node] > bound {
+			if time+remaining[node] > bound {
 				// This run and all later ones are too late from here on. boarding.rank keeps them out.
 				current = nil
-			} else if !r.arrivalLabels[node].dominates(round, time) && time <= r.deadlines[node] {
+			} else if !labels[node].dominates(round, time) && time <= r.deadlines[node] {
 				boarding.exit = int32(position)
-				r.arrivalLabels[node] = label{time: time, round: int32(round)}
+				labels[node] = label{time: time, round: int32(round)}
 				r.arrived.add(node, mark{time: time, step: int32(len(r.steps))})
 				r.steps = append(r.steps, boarding)
 			}
 		}
-		if ready := r.ready.marks[node]; ready.time != unreached && stop.canEnter[direction] {
+		// At most stops the node is not marked, or the run before the current one has certainly left.
+		if ready := marks[node]; ready.time <= previousStart+stop.maxEntryOffset[direction] && stop.canEnter[direction] {
 			if rank := route.findEarliestRun(direction, position, ready.time, int(boarding.rank)); rank < int(boarding.rank) {
-				current = route.getRun(direction, rank)
+				current, previousStart = route.getRun(direction, rank), route.getPreviousStart(direction, rank)
 				boarding.rank, boarding.entry, boarding.previous = int32(rank), int32(position), ready.step
 			}
 		}

@@ -121,16 +121,21 @@ func (r *route) getRun(d direction, rank int) *routeRun {
 	return &r.runs[d.convertIndex(rank, len(r.runs))]
 }
 
+// getPreviousStart returns the start time of the run before rank, or -unreached if there is none.
+func (r *route) getPreviousStart(d direction, rank int) int32 {
+	if rank == 0 {
+		return -unreached
+	}
+	return r.startTimes[d][rank-1]
+}
+
 // findEarliestRun returns the lowest rank below limit whose run can be entered at position from time on.
 // It returns limit if there is none.
 func (r *route) findEarliestRun(d direction, position int, time int32, limit int) int {
-	startTimes := r.startTimes[d][:limit]
-	earliestStart := time - r.stops[position].maxEntryOffset[d]
-	// Most calls find that the run before the current one has already left.
-	if limit == 0 || startTimes[limit-1] < earliestStart {
+	if limit < len(r.runs) && r.getRun(d, limit-1).getEntryTime(d, position) < time {
 		return limit
 	}
-	rank, _ := slices.BinarySearch(startTimes, earliestStart)
+	rank, _ := slices.BinarySearch(r.startTimes[d][:limit], time-r.stops[position].maxEntryOffset[d])
 	for rank < limit && r.getRun(d, rank).getEntryTime(d, position) < time {
 		rank++
 	}
