@@ -35,7 +35,7 @@ type Planner struct {
 // worker is the memory of one search, kept for the next.
 type worker struct {
 	search    rangeSearch
-	deadlines []int32
+	deadlines []deadline
 }
 
 // NewPlanner returns a planner that leaves one core free for other requests, if there are several.
@@ -92,7 +92,7 @@ func (p *Planner) runOnWorker(ctx context.Context, search func(context.Context, 
 
 // buildRequest returns a request without sources and targets.
 func (w *worker) buildRequest(snapshot *feed.Snapshot, network *network, direction direction, filters Filters, start, now time.Time) searchRequest {
-	w.deadlines = fillSlice(w.deadlines, len(network.graph.nodes), unreached)
+	w.deadlines = fillSlice(w.deadlines, len(network.graph.nodes), noDeadline)
 	if filters.StepFreeOnly {
 		for node, end := range network.graph.nodes {
 			if hasKnownBarrier(snapshot.Timetable, snapshot.Accessibility, end.Platform, now) {

@@ -10,9 +10,6 @@ import (
 // and arrives more than this much sooner.
 const maxSlowdownSeconds = 30 * 60
 
-// blocked is the deadline of a node that a search must not use.
-const blocked = -unreached
-
 // searchRequest is a Query in terms of a network. The comments in this file describe a forward request; a backward
 // request is its mirror image.
 type searchRequest struct {
@@ -22,15 +19,15 @@ type searchRequest struct {
 	sources, targets  []transfer
 	// startTime is the earliest departure, as a search time of direction.
 	startTime int32
-	// deadlines holds blocked for each node that the rider cannot use, and unreached for the others.
-	deadlines []int32
+	// deadlines holds blocked for each node that the rider cannot use, and noDeadline for the others.
+	deadlines []deadline
 }
 
 // candidate is an arrival time at which a Pareto-optimal journey ends.
 type candidate struct {
 	arrival int32
 	// deadlines prunes the backward search: the rider cannot be at a node earlier than the probe was.
-	deadlines []int32
+	deadlines []deadline
 }
 
 // option is a Pareto-optimal journey. Its times are search times of the request.
@@ -51,9 +48,10 @@ type rangeSearch struct {
 	options    []option
 
 	// The fields below keep their memory between requests.
-	probe, profile   raptor
-	lowerBounds      lowerBounds
-	zeros, shortlist []int32
+	probe, profile      raptor
+	lowerBounds         lowerBounds
+	zeros               []int32
+	shortlist, mirrored []deadline
 }
 
 // findOptions returns the first limit options by arrival, and among equal arrivals by transfers.
@@ -91,7 +89,7 @@ func (s *rangeSearch) findEarliestArrival(ctx context.Context, request searchReq
 }
 
 func (s *rangeSearch) start(request searchRequest) {
-	s.request, s.candidates, s.options = request, nil, nil
+	s.request, s.candidates, s.options, s.mirrored = request, nil, nil, s.mirrored[:0]
 	s.lowerBounds.compute(request.network, request.direction, request.targets)
 }
 
@@ -127,7 +125,7 @@ func (s *rangeSearch) runProbe(ctx context.Context, departure int32) error {
 }
 
 // buildShortlist returns deadlines that permit only the nodes at and near which the options board and alight.
-func (s *rangeSearch) buildShortlist() []int32 {
+func (s *rangeSearch) buildShortlist() []deadline {
 	request := &s.request
 	s.shortlist = fillSlice(s.shortlist, len(request.deadlines), blocked)
 	for _, option := range s.options {
@@ -152,10 +150,7 @@ func (s *rangeSearch) addCandidates(ctx context.Context, departure, lastArrival 
 	if err := s.runProbe(ctx, departure); err != nil {
 		return err
 	}
-	deadlines := make([]int32, len(s.request.deadlines))
-	for node := range deadlines {
-		deadlines[node] = -min(s.probe.arrivalLabels[node].time, s.probe.readyLabels[node].time)
-	}
+	deadlines := s.mirrorProbeLabels()
 	latestArrival := s.probe.targetTimes[MaxTransfers] + maxSlowdownSeconds
 	for round, arrival := range s.probe.targetTimes {
 		if s.probe.targetSteps[round] != noStep && arrival > lastArrival && arrival <= latestArrival {
@@ -163,6 +158,15 @@ func (s *rangeSearch) addCandidates(ctx context.Context, departure, lastArrival 
 		}
 	}
 	return nil
+}
+
+// mirrorProbeLabels turns the labels of the last probe into deadlines for the backward search.
+func (s *rangeSearch) mirrorProbeLabels() []deadline {
+	start := len(s.mirrored)
+	for node, arrival := range s.probe.arrivalLabels {
+		s.mirrored = append(s.mirrored, deadline{arrival: -s.probe.readyLabels[node].time, ready: -arrival.time})
+	}
+	return s.mirrored[start:]
 }
 
 // insertCandidate keeps candidates ordered by arrival, with one entry for each arrival.
@@ -175,8 +179,8 @@ func (s *rangeSearch) insertCandidate(added candidate) {
 		return
 	}
 	merged := slices.Clone(s.candidates[index].deadlines)
-	for node, deadline := range added.deadlines {
-		merged[node] = max(merged[node], deadline)
+	for node, other := range added.deadlines {
+		merged[node] = deadline{arrival: max(merged[node].arrival, other.arrival), ready: max(merged[node].ready, other.ready)}
 	}
 	s.candidates[index].deadlines = merged
 }

@@ -13,11 +13,22 @@ type step struct {
 	route, rank, entry, exit, previous int32
 }
 
+// deadline holds the latest useful time to arrive at a node, and to board there.
+type deadline struct {
+	arrival, ready int32
+}
+
+var (
+	// noDeadline permits a node at any time, and blocked at none.
+	noDeadline = deadline{arrival: unreached, ready: unreached}
+	blocked    = deadline{arrival: -unreached, ready: -unreached}
+)
+
 // pruning tells RAPTOR which labels cannot lead to a journey of interest. Ties are kept, so every journey that
 // equals the best one leaves labels.
 type pruning struct {
-	// deadlines holds the latest useful time at each node.
-	deadlines []int32
+	// deadlines holds the latest useful times at each node.
+	deadlines []deadline
 	// remaining holds a lower bound on the time from each node to the target.
 	remaining []int32
 	// bounds holds the latest useful arrival at the target in each round. Each journey found lowers it.
@@ -97,7 +108,7 @@ func (r *raptor) runRounds(ctx context.Context, startTime int32, pruning pruning
 func (r *raptor) queueRoutes(round int) {
 	visits := &r.network.visits[r.direction]
 	for _, node := range r.ready.nodes {
-		slots := newTimeSlots(r.ready.marks[node].time, min(r.bounds[round]-r.remaining[node], r.deadlines[node]))
+		slots := newTimeSlots(r.ready.marks[node].time, min(r.bounds[round]-r.remaining[node], r.deadlines[node].ready))
 		for _, visit := range visits.getList(int32(node)) {
 			if visit.entrySlots&slots != 0 {
 				r.queue.add(visit)
@@ -126,7 +137,7 @@ func (r *raptor) scanRoute(round int, routeIndex int32) {
 			if time+remaining[node] > bound {
 				// This run and all later ones are too late from here on. boarding.rank keeps them out.
 				current = nil
-			} else if !labels[node].dominates(round, time) && time <= r.deadlines[node] {
+			} else if !labels[node].dominates(round, time) && time <= r.deadlines[node].arrival {
 				boarding.exit = int32(position)
 				labels[node] = label{time: time, round: int32(round)}
 				r.arrived.add(node, mark{time: time, step: int32(len(r.steps))})
@@ -159,7 +170,7 @@ func (r *raptor) relaxTransfers(round int, start mark, transfers []transfer) {
 	labels, bound := r.readyLabels, r.bounds[round]
 	for _, transfer := range transfers {
 		node, time := transfer.node, start.time+transfer.seconds
-		if !labels[node].dominates(round, time) && time+r.remaining[node] <= bound && time <= r.deadlines[node] {
+		if !labels[node].dominates(round, time) && time+r.remaining[node] <= bound && time <= r.deadlines[node].ready {
 			labels[node] = label{time: time, round: int32(round)}
 			r.ready.add(node, mark{time: time, step: start.step})
 		}
