@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Board } from '@/core/api/types';
 import type { ServerState } from '@/core/api/use-server-query';
 import { Skeleton } from '@/core/components';
+import { useNowSelector } from '@/core/time/use-now';
 import { useUpcomingRows } from '@/features/departures';
 
 import { type BoardFilter, isDirectionShown } from '../../domain/board-options';
+import { isUnreachable, selectVisibleRows } from '../../domain/walk';
 import { BoardDeparture } from './_board-departure';
 import { BoardNotice } from './_board-notice';
 import { useBoardTheme } from './_board-theme';
@@ -57,12 +59,21 @@ function BoardRows({
   emptyNotice,
 }: RowsProps): ReactNode {
   const { rowCount } = useBoardTheme();
-  const rows = useUpcomingRows(board, filter.lineIds)
-    .filter((row) => isDirectionShown(filter, row.departure))
-    .slice(0, rowCount);
+  const rows = useUpcomingRows(board, filter.lineIds).filter((row) =>
+    isDirectionShown(filter, row.departure)
+  );
+  const unreachableCount = useNowSelector(
+    (now) =>
+      rows.filter((row) => isUnreachable(row.expectedTime, walkMinutes, now))
+        .length
+  );
   if (rows.length === 0) return emptyNotice;
-  return rows.map((row) => (
-    <BoardDeparture key={row.key} row={row} walkMinutes={walkMinutes} />
+  return selectVisibleRows(rows, unreachableCount, rowCount).map((row) => (
+    <BoardDeparture
+      key={row.key}
+      row={row}
+      isUnreachable={rows.indexOf(row) < unreachableCount}
+    />
   ));
 }
 

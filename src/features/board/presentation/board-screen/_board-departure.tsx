@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { getBadgeRadius } from '@/core/components';
 import { getReadableTextColor, spacing } from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
-import { useNowSelector } from '@/core/time/use-now';
 import { getDelayMinutes } from '@/core/transit/countdown';
 import { isRailMode } from '@/core/transit/modes';
 import { useCountdown } from '@/core/transit/use-countdown';
@@ -66,22 +64,17 @@ function useCountdownText({ departure, expectedTime }: BoardRow): string {
 
 interface Props {
   readonly row: BoardRow;
-  readonly walkMinutes: number | undefined;
+  /** The departure leaves sooner than the walk to the stop takes. */
+  readonly isUnreachable: boolean;
 }
 
-/** A departure, dimmed when it leaves sooner than the walk takes. */
-export function BoardDeparture({ row, walkMinutes }: Props): ReactElement {
+export function BoardDeparture({ row, isUnreachable }: Props): ReactElement {
   const { t } = useTranslation(['common', 'plus']);
   const { rowHeight, isCompact, colors } = useBoardTheme();
-  const { departure, line, expectedTime } = row;
+  const { departure, line } = row;
   const { cancelled, platform } = departure;
   const sentence = useDepartureSentence(row);
   const countdownText = useCountdownText(row);
-  const isUnreachable = useNowSelector(
-    (now) =>
-      walkMinutes !== undefined &&
-      Math.round((expectedTime - now) / millisecondsInMinute) < walkMinutes
-  );
   const delayMinutes = cancelled ? null : getDelayMinutes(departure.delaySec);
   const platformKey = isRailMode(line.mode)
     ? 'transit.railPlatformShort'

@@ -8,7 +8,6 @@ import { useStore } from 'zustand';
 
 import type { ServerState } from '@/core/api/use-server-query';
 import { Sheet } from '@/core/components';
-import { estimateWalkMinutes, getDistanceMeters } from '@/core/geo/distance';
 import { useLocation } from '@/core/location/use-location';
 import { useIsScreenFocused } from '@/core/navigation/screen-focus';
 import { ColorSchemeContext, spacing } from '@/core/theme';
@@ -23,6 +22,7 @@ import {
   isNightModeActive,
   NO_FILTER,
 } from '../../domain/board-options';
+import { getWalkMinutes } from '../../domain/walk';
 import { useBoardServices } from '../board-services';
 import { BoardBody } from './_board-body';
 import { BoardHeader } from './_board-header';
@@ -31,8 +31,6 @@ import { BOARD_BACKGROUND, BoardThemeContext } from './_board-theme';
 
 /** Enough to fill the board after the direction filter, which the server lacks. */
 const DEPARTURE_LIMIT = 100;
-/** From further away, the walk would dim every row. */
-const MAX_WALK_MINUTES = 30;
 
 function useKioskMode(): void {
   const { kioskMode } = useBoardServices();
@@ -77,13 +75,7 @@ export function BoardScreen(): ReactElement {
   });
   const stop = useStop(stopId) ?? state.data?.stop;
 
-  const { position } = useLocation();
-  const distanceMinutes =
-    position && stop
-      ? estimateWalkMinutes(getDistanceMeters(position, stop))
-      : Infinity;
-  const walkMinutes =
-    distanceMinutes <= MAX_WALK_MINUTES ? distanceMinutes : undefined;
+  const walkMinutes = getWalkMinutes(useLocation().position, stop);
 
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();

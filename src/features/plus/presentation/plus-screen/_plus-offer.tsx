@@ -12,8 +12,6 @@ import {
   Button,
   Card,
   EmptyState,
-  ListCard,
-  ListRow,
   Screen,
   Text,
 } from '@/core/components';
@@ -132,13 +130,13 @@ export function PlusOffer(): ReactElement {
         </Card>
       )}
       {isLapsed && (
-        <ListCard>
-          <ListRow
-            icon={UserRound}
-            title={t('links.account.title')}
-            onPress={() => router.push('/account')}
-          />
-        </ListCard>
+        <Button
+          variant="neutral"
+          compact
+          icon={UserRound}
+          label={t('links.account.title')}
+          onPress={() => router.push('/account')}
+        />
       )}
     </Screen>
   );
