@@ -1,2 +1,2 @@
-export { useOpenJourneyMap } from './presentation/hooks/use-open-journey-map';
 export { JourneyMap } from './presentation/journey-map';
+export { openJourneyMap } from './presentation/open-journey-map';

@@ -1,12 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { okAsync, ResultAsync } from 'neverthrow';
 
-import type { AreaId, Journey, Schemas } from '@/core/api/types';
-import {
-  POLL_INTERVAL_MS,
-  type ServerState,
-  useServerQuery,
-} from '@/core/api/use-server-query';
+import type { AreaId, Schemas } from '@/core/api/types';
+import { type ServerState, useServerQuery } from '@/core/api/use-server-query';
 
 /** Geometry and schedules change only with a new timetable. */
 const TIMETABLE_DATA = { staleTimeMs: millisecondsInHour, neverExpires: true };
@@ -71,18 +67,5 @@ export function useLineTrips({
     ...TIMETABLE_DATA,
     queryKey: ['line-trips', query],
     request: (api, signal) => api.get('/line-trips', { query, signal }),
-  });
-}
-
-export function getJourneyQueryKey(id: string): readonly string[] {
-  return ['mapped-journey', id];
-}
-
-export function useJourney(id: string): ServerState<Journey> {
-  return useServerQuery({
-    queryKey: getJourneyQueryKey(id),
-    request: (api, signal) =>
-      api.get('/journeys/detail', { query: { id }, signal }),
-    pollIntervalMs: POLL_INTERVAL_MS,
   });
 }

@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ServerStateView, SkeletonList } from '@/core/components';
+import { useJourney } from '@/core/transit/use-journey';
 
-import { useJourney } from '../../../data/queries';
 import { AreaMap } from '../../area-map';
 import { JourneyMap } from '../../journey-map';
 import { MapPage } from '../../map-page';
