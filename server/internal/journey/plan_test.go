@@ -197,3 +197,13 @@ func TestPlanIsRefusedWhileEveryWorkerIsBusy(t *testing.T) {
 
 	assert.ErrorIs(t, err, ErrOverloaded)
 }
+
+func TestPlanIsRefusedWithoutWaitingWhileTheQueueIsFull(t *testing.T) {
+	f := newFixture(t, newFrequentFeed())
+	f.planner.searchCount.Store(maxSearchesPerWorker)
+
+	_, err := f.planner.Plan(t.Context(), f.snapshot, f.buildQuery("A", "B", "08:00"), f.now)
+
+	assert.ErrorIs(t, err, ErrOverloaded)
+	assert.EqualValues(t, maxSearchesPerWorker, f.planner.searchCount.Load())
+}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"runtime"
+	"sync/atomic"
 	"time"
 
 	"bimmel/server/internal/feed"
@@ -13,7 +14,9 @@ const (
 	// searchTimeout bounds one search.
 	searchTimeout = 3 * time.Second
 	// queueTimeout bounds the wait for a free worker.
-	queueTimeout = 400 * time.Millisecond
+	queueTimeout = 250 * time.Millisecond
+	// maxSearchesPerWorker bounds the searches that run or wait. Further ones are refused at once.
+	maxSearchesPerWorker = 64
 )
 
 // Errors of a Planner. A search that runs out of time returns context.DeadlineExceeded.
@@ -30,6 +33,8 @@ type Planner struct {
 	networks networkCache
 	// workers holds the idle workers. Its capacity limits the number of concurrent searches.
 	workers chan *worker
+	// searchCount counts the searches that run or wait for a worker.
+	searchCount atomic.Int64
 }
 
 // worker is the memory of one search, kept for the next.
@@ -74,6 +79,10 @@ func (p *Planner) loadNetwork(snapshot *feed.Snapshot, searchTime, now time.Time
 
 // runOnWorker calls search with an idle worker and a context that ends after searchTimeout.
 func (p *Planner) runOnWorker(ctx context.Context, search func(context.Context, *worker) error) error {
+	defer p.searchCount.Add(-1)
+	if p.searchCount.Add(1) > int64(maxSearchesPerWorker*cap(p.workers)) {
+		return ErrOverloaded
+	}
 	select {
 	case worker := <-p.workers:
 		defer func() {
