@@ -109,9 +109,11 @@ const config: ExpoConfig = {
         iosGoogleMapsApiKey: inputs.iosMapKey,
       },
     ],
-    createAlternateIconsPlugin(),
     createIosWidgetPlugin(APPLICATION_ID),
     createAndroidWidgetPlugin(),
+    // Later plugins run first. This one sets its icons on every Xcode target,
+    // so it must run before the widget target exists.
+    createAlternateIconsPlugin(),
   ],
   extra: {
     hasMapKey: {
