@@ -1,0 +1,71 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Clock from 'lucide-react-native/icons/clock';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipRow } from '@/core/components';
+import { useLanguage } from '@/core/i18n/use-language';
+import { spacing, useWideLayout } from '@/core/theme';
+import { formatClockTime } from '@/core/time/berlin-time';
+import { formatDay } from '@/core/time/format-day';
+
+import { useJourneyPreferences, usePlanner } from '../../journey-services';
+import { useJourneyFormat } from '../../use-journey-format';
+
+const FILTERS = [
+  { name: 'stepFreeOnly', icon: Accessibility },
+  { name: 'ticketCoveredOnly', icon: Ticket },
+] as const;
+
+function useTimeLabel(): string {
+  const { t } = useTranslation('journeys');
+  const language = useLanguage();
+  const { isToday } = useJourneyFormat();
+  const { time, arriveBy } = usePlanner().searchTime;
+  if (time === null) return t('time.leaveNow');
+  const day = isToday(time) ? '' : `${formatDay(time, language)}, `;
+  return t(arriveBy ? 'time.arriveAt' : 'time.leaveAt', {
+    time: day + formatClockTime(time),
+  });
+}
+
+export function PlannerOptions({
+  onEditTime,
+}: {
+  readonly onEditTime: () => void;
+}): ReactElement {
+  const { t } = useTranslation('journeys');
+  const { filters, updateFilters } = useJourneyPreferences();
+  const chips = (
+    <>
+      <Chip
+        testID="time-chip"
+        icon={Clock}
+        label={useTimeLabel()}
+        opensMenu
+        onPress={onEditTime}
+      />
+      {FILTERS.map(({ name, icon }) => (
+        <Chip
+          key={name}
+          testID={`filter-${name}`}
+          icon={icon}
+          label={t(`filters.${name}`)}
+          selected={filters[name]}
+          onPress={() => updateFilters({ [name]: !filters[name] })}
+        />
+      ))}
+    </>
+  );
+  return useWideLayout() ? (
+    <View style={styles.wrapped}>{chips}</View>
+  ) : (
+    <ChipRow>{chips}</ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
