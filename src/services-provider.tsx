@@ -7,6 +7,7 @@ import { AccountContext } from '@/features/account/presentation/use-account';
 import { AppIconContext } from '@/features/app-icon/presentation/app-icon-services';
 import { BoardContext } from '@/features/board/presentation/board-services';
 import { FavouritesContext } from '@/features/favourites/presentation/use-favourites';
+import { JourneysContext } from '@/features/journeys/presentation/journey-services';
 import { MapServicesContext } from '@/features/map/presentation/map-services';
 import { OfflineContext } from '@/features/offline/presentation/use-offline';
 import { OnboardingContext } from '@/features/onboarding/presentation/onboarding-context';
@@ -39,6 +40,7 @@ export function ServicesProvider({ services, children }: Props): ReactElement {
     provideValue(FavouritesContext, services.favourites),
     provideValue(OnboardingContext, services.onboarding),
     provideValue(StopsContext, services.stops),
+    provideValue(JourneysContext, services.journeys),
     provideValue(PlusContext, services.plus),
     provideValue(AccountContext, services.account),
     provideValue(OfflineContext, services.offline),

@@ -17,6 +17,10 @@ import {
   createFavouritesStore,
   type FavouritesStore,
 } from '@/features/favourites/data/favourites-store';
+import {
+  createJourneyServices,
+  type JourneyServices,
+} from '@/features/journeys/presentation/journey-services';
 import type { MapServices } from '@/features/map/presentation/map-services';
 import {
   createOfflineStore,
@@ -61,6 +65,7 @@ export interface Services {
   readonly favourites: FavouritesStore;
   readonly onboarding: OnboardingStore;
   readonly stops: StopServices;
+  readonly journeys: JourneyServices;
   readonly plus: PlusServices;
   readonly account: AccountServices;
   readonly offline: OfflineStore;
@@ -90,6 +95,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     catalogStore: createStopCatalogStore({ ...adapters, api: core.api }),
     recentStopsStore: await createRecentStopsStore(core.storage),
   };
+  const journeys = await createJourneyServices(core.storage);
   const plus = await createPlusServices(core.storage, adapters);
   const offline = await createOfflineStore(core);
   const { kioskMode, widgetHost, appIconSwitcher } = adapters;
@@ -120,6 +126,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     favourites,
     onboarding,
     stops,
+    journeys,
     plus,
     account,
     offline,
