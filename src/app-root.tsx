@@ -7,6 +7,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from './services';
 import { ServicesProvider } from './services-provider';
@@ -44,7 +45,9 @@ export function AppProviders({
 
   return (
     <GestureHandlerRootView>
-      <ServicesProvider services={services}>{children}</ServicesProvider>
+      <SafeAreaProvider>
+        <ServicesProvider services={services}>{children}</ServicesProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -3,7 +3,6 @@ import {
   registerWidgetConfigurationScreen,
   registerWidgetTaskHandler,
 } from 'react-native-android-widget';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/app-root';
 import { WidgetSetupScreen } from '@/features/widgets/presentation/widget-setup-screen';
@@ -28,15 +27,13 @@ export function registerAndroidWidget(services: Promise<Services>): void {
         setResult('ok');
       }
       return (
-        <SafeAreaProvider>
-          <AppProviders services={services}>
-            <WidgetSetupScreen
-              widgetId={widgetInfo.widgetId}
-              onSave={finishSetup}
-              onCancel={() => setResult('cancel')}
-            />
-          </AppProviders>
-        </SafeAreaProvider>
+        <AppProviders services={services}>
+          <WidgetSetupScreen
+            widgetId={widgetInfo.widgetId}
+            onSave={finishSetup}
+            onCancel={() => setResult('cancel')}
+          />
+        </AppProviders>
       );
     }
   );
