@@ -6,6 +6,9 @@ import (
 	"bimmel/server/internal/timetable"
 )
 
+// maxRuleNodesPerStop bounds the transfers at a stop, whose number is quadratic in its nodes.
+const maxRuleNodesPerStop = 200
+
 // nodeIndex identifies what RAPTOR calls a stop. Node i is platform i. Further nodes stand for one trip or one
 // line at a platform where transfers.txt has a rule for it, so that a transfer time depends only on its two nodes.
 type nodeIndex int32
@@ -40,12 +43,7 @@ func buildTransferGraph(tt *timetable.Timetable) *transferGraph {
 	for platform := range timetable.PlatformIndex(len(tt.Platforms)) {
 		graph.nodes = append(graph.nodes, timetable.TransferEnd{Platform: platform, Trip: timetable.AnyTrip, Line: timetable.AnyLine})
 	}
-	for platform := range timetable.PlatformIndex(len(tt.Platforms)) {
-		for _, rule := range tt.TransferRulesFrom(platform) {
-			graph.addRuleNode(timetable.TransferEnd{Platform: rule.From, Trip: rule.FromTrip, Line: rule.FromLine})
-			graph.addRuleNode(timetable.TransferEnd{Platform: rule.To, Trip: rule.ToTrip, Line: rule.ToLine})
-		}
-	}
+	graph.addRuleNodes()
 	for _, end := range graph.nodes {
 		graph.stops = append(graph.stops, tt.Platforms[end.Platform].Stop)
 	}
@@ -62,18 +60,52 @@ func buildTransferGraph(tt *timetable.Timetable) *transferGraph {
 	return graph
 }
 
-func (g *transferGraph) addRuleNode(end timetable.TransferEnd) {
+// addRuleNodes takes the rules that forbid or lengthen a transfer first, so that maxRuleNodesPerStop rather loses
+// a connection than offers an impossible one.
+func (g *transferGraph) addRuleNodes() {
+	tt := g.timetable
+	var stricter, others []timetable.TransferRule
+	for platform := range timetable.PlatformIndex(len(tt.Platforms)) {
+		for _, rule := range tt.TransferRulesFrom(platform) {
+			usual, isPossible := tt.FindMinTransferBetween(g.nodes[rule.From], g.nodes[rule.To])
+			if isPossible && (rule.MinTransfer == timetable.TransferForbidden || rule.MinTransfer > usual) {
+				stricter = append(stricter, rule)
+			} else {
+				others = append(others, rule)
+			}
+		}
+	}
+	nodeCounts := make([]int, len(tt.Stops))
+	for _, rule := range slices.Concat(stricter, others) {
+		for _, end := range [...]timetable.TransferEnd{
+			{Platform: rule.From, Trip: rule.FromTrip, Line: rule.FromLine},
+			{Platform: rule.To, Trip: rule.ToTrip, Line: rule.ToLine},
+		} {
+			if stop := tt.Platforms[end.Platform].Stop; nodeCounts[stop] < maxRuleNodesPerStop && g.addRuleNode(end) {
+				nodeCounts[stop]++
+			}
+		}
+	}
+}
+
+// addRuleNode reports whether end needed a new node.
+func (g *transferGraph) addRuleNode(end timetable.TransferEnd) bool {
 	if end.Trip != timetable.AnyTrip {
-		end.Line = g.timetable.PatternOf(end.Trip).Line
-		g.hasTripRule[end.Trip] = true
+		// A rule for a station is repeated for each of its platforms, of which the trip uses one.
+		pattern := g.timetable.PatternOf(end.Trip)
+		if !slices.Contains(pattern.Platforms, end.Platform) {
+			return false
+		}
+		end.Line, g.hasTripRule[end.Trip] = pattern.Line, true
 	}
 	if _, exists := g.ruleNodes[end]; exists || end.Line == timetable.AnyLine {
-		return
+		return false
 	}
 	node := nodeIndex(len(g.nodes))
 	g.nodes = append(g.nodes, end)
 	g.ruleNodes[end] = node
 	g.ruleNodesByPlatform[end.Platform] = append(g.ruleNodesByPlatform[end.Platform], node)
+	return true
 }
 
 func (g *transferGraph) getTransfers(direction direction, node nodeIndex) []transfer {

@@ -1,6 +1,7 @@
 package journey
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -40,6 +41,19 @@ func TestTransferRulesOverrideTheDefault(t *testing.T) {
 			assert.Equal(t, test.expected, f.describeJourneys("A", "C", "08:00"))
 		})
 	}
+}
+
+func TestStricterRuleSurvivesTheLimitOnRuleNodes(t *testing.T) {
+	builder := newFeed("in: A 08:00, B 08:10", "out1: B 08:12, C 08:20", "out2: B 08:22, C 08:30")
+	for index := range 2 * maxRuleNodesPerStop {
+		id := fmt.Sprint("other", index)
+		builder.AddTrip(timetabletest.Trip{ID: id, Calls: fmt.Sprintf("B 10:%02d:%02d, D 11:00", index/60, index%60)})
+		builder.AddTransfer(timetabletest.Transfer{From: "B", To: "B", Type: 1, FromTrip: "in", ToTrip: id})
+	}
+	f := newFixture(t, builder.AddTransfer(timetabletest.Transfer{From: "B", To: "B", Type: 3, FromTrip: "in", ToTrip: "out1"}))
+
+	assert.Equal(t, []string{"A in B out2 C"}, f.describeJourneys("A", "C", "08:00"))
+	assert.Len(t, buildTransferGraph(f.snapshot.Timetable).ruleNodes, maxRuleNodesPerStop)
 }
 
 func TestLinesWithSharedStopsTransferThereWithoutAWalk(t *testing.T) {
