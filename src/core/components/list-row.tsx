@@ -95,7 +95,7 @@ export function ListRow({
   );
 }
 
-interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
+interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'trailing'> {
   readonly value: boolean;
   readonly onValueChange: (value: boolean) => void;
 }
@@ -108,14 +108,18 @@ export function SwitchRow({
   const colors = useColors();
   return (
     <View style={styles.row}>
-      <RowContent {...content} />
-      <Switch
-        aria-label={content.title}
-        value={value}
-        onValueChange={onValueChange}
-        hitSlop={spacing.md}
-        thumbColor={palettes.light.surface}
-        trackColor={{ false: colors.outline, true: colors.accent }}
+      <RowContent
+        {...content}
+        trailing={
+          <Switch
+            aria-label={content.title}
+            value={value}
+            onValueChange={onValueChange}
+            hitSlop={spacing.md}
+            thumbColor={palettes.light.surface}
+            trackColor={{ false: colors.outline, true: colors.accent }}
+          />
+        }
       />
     </View>
   );
