@@ -129,6 +129,29 @@ test('the lift badge opens each lift with the time of its check', async ({
   );
 });
 
+test('the disruption banner follows the selected lines', async ({ page }) => {
+  await openApp(page, POSTPLATZ_URL);
+  const banner = page.getByTestId('disruption-banner');
+  await expect(banner).toContainText('Oberleitungsschaden');
+
+  await page.getByRole('checkbox', { name: 'Tram 11' }).click();
+
+  await expect(banner).toContainText('Gleisbau auf der Bautzner Straße');
+  await expect(banner).not.toContainText('Oberleitungsschaden');
+});
+
+test('"To here" opens the planner with the stop as destination', async ({
+  page,
+}) => {
+  await openApp(page, POSTPLATZ_URL);
+  await page.getByRole('button', { name: 'Plan a journey' }).click();
+  await page.getByRole('button', { name: 'To here' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Journeys' })).toBeVisible();
+  await expect(page.getByTestId('endpoint-to')).toContainText('Postplatz');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a refused board loads after a retry', async ({ page }) => {
   await breakRequests(page, '/departures', 'refuse');
   await openApp(page, POSTPLATZ_URL);
