@@ -47,7 +47,9 @@ export function usePeriodFormat(now: number): PeriodFormat {
     }
     const end = Date.parse(period.validTo);
     const isSingleDay = getBerlinDate(start) === getBerlinDate(end);
-    return `${formatDateTime(start)} – ${isSingleDay ? formatClockTime(end) : formatDateTime(end)}`;
+    return isSingleDay
+      ? `${formatDateTime(start)} – ${formatClockTime(end)}`
+      : `${formatDateTime(start)} –\n${formatDateTime(end)}`;
   }
 
   function summarizePeriod(period: Period): string {

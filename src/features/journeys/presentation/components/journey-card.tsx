@@ -65,14 +65,20 @@ export function JourneyCard({
   isStale,
   onPress,
 }: Props): ReactElement {
+  const { t } = useTranslation('journeys');
   const summary = useJourneySummary(journey);
   const rideLegs = listRideLegs(journey);
+  // After a walk, options differ in the stop at which the rider boards.
+  const boardingStop = journey.legs[0]?.ride ? undefined : rideLegs[0]?.from;
+  const facts = boardingStop
+    ? [...summary.facts, t('summary.boardAt', { name: boardingStop.name })]
+    : summary.facts;
   const isLive = !isStale && hasRealtimeData(journey);
 
   return (
     <Touchable
       testID="journey-card"
-      aria-label={useSpokenSentence(journey, summary)}
+      aria-label={useSpokenSentence(journey, { ...summary, facts })}
       onPress={onPress}
     >
       <Card style={styles.card}>
@@ -82,7 +88,7 @@ export function JourneyCard({
           <View style={styles.status}>
             {isLive && <LiveMark />}
             <Text variant="detail" color="textMuted" style={styles.statusText}>
-              {summary.facts.join(' · ')}
+              {facts.join(' · ')}
             </Text>
           </View>
           {rideLegs.map((leg, index) => (

@@ -5,11 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Journey } from '@/core/api/types';
 import { Button, LiveMark, Text } from '@/core/components';
+import { useCoreServices } from '@/core/services/core-services';
 import { spacing } from '@/core/theme';
 
-import { hasRealtimeData, listRideLegs } from '../../../domain/journey';
+import { getOnwardSearch, isInterrupted } from '../../../domain/interruption';
+import { hasRealtimeData } from '../../../domain/journey';
 import { JourneyBadges } from '../../components/journey-badges';
 import { JourneyTimes } from '../../components/journey-times';
+import { usePlanner } from '../../journey-services';
 import { useJourneyFormat } from '../../use-journey-format';
 import { useJourneySummary } from '../../use-journey-summary';
 
@@ -18,16 +21,36 @@ interface Props {
   readonly isStale: boolean;
 }
 
-export function JourneyHeading({ journey, isStale }: Props): ReactElement {
+function AlternativesButton({ journey }: Pick<Props, 'journey'>): ReactElement {
   const { t } = useTranslation('journeys');
+  const { clock } = useCoreServices();
+  const { setEndpoints, setSearchTime } = usePlanner();
+
+  function showAlternatives(): void {
+    const search = getOnwardSearch(journey, clock.now());
+    if (search) {
+      setEndpoints({ from: search.from, to: search.to });
+      setSearchTime({ time: search.time, arriveBy: false });
+    }
+    router.dismissTo('/journeys');
+  }
+
+  return (
+    <Button
+      label={t('detail.findAlternatives')}
+      variant="secondary"
+      compact
+      onPress={showAlternatives}
+    />
+  );
+}
+
+export function JourneyHeading({ journey, isStale }: Props): ReactElement {
   const { isToday, formatRelativeDay } = useJourneyFormat();
   const summary = useJourneySummary(journey);
   const facts = isToday(journey.departTime)
     ? summary.facts
     : [formatRelativeDay(journey.departTime), ...summary.facts];
-  const isImpossible = listRideLegs(journey).some(
-    ({ broken, ride }) => broken || ride.cancelled
-  );
 
   return (
     <View testID="journey-heading" style={styles.heading}>
@@ -41,14 +64,7 @@ export function JourneyHeading({ journey, isStale }: Props): ReactElement {
         </View>
       </View>
       <JourneyBadges badges={summary.badges} />
-      {isImpossible && (
-        <Button
-          label={t('detail.findAlternatives')}
-          variant="secondary"
-          compact
-          onPress={() => router.dismissTo('/journeys')}
-        />
-      )}
+      {isInterrupted(journey) && <AlternativesButton journey={journey} />}
     </View>
   );
 }

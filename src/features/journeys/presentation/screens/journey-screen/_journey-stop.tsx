@@ -43,18 +43,19 @@ export function JourneyStop({
       : liftSummary.state;
   const hasBarrier = stepFree === 'no' || liftState === 'inactive';
 
-  const subtitleParts = name.includes(town) ? [] : [town];
-  if (showsAccess && !hasBarrier) {
-    subtitleParts.push(t(`stepFree.${stepFree}`));
-    if (liftState !== 'none')
-      subtitleParts.push(t(`lifts.summary.${liftState}`));
-  }
+  const hasAccessText = showsAccess && !hasBarrier;
+  const subtitleLines = [
+    [!name.includes(town) && town, hasAccessText && t(`stepFree.${stepFree}`)]
+      .filter(Boolean)
+      .join(' · '),
+    hasAccessText && liftState !== 'none' && t(`lifts.summary.${liftState}`),
+  ];
 
   return (
     <>
       <TimelineStop
         name={name}
-        subtitle={subtitleParts.join(' · ')}
+        subtitle={subtitleLines.filter(Boolean).join('\n')}
         plannedTime={isBoarding ? leg.depart : leg.arrive}
         delaySec={isBoarding ? leg.delaySec : leg.arrivalDelaySec}
         platform={platform}
