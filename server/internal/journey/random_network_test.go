@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"bimmel/server/internal/feed"
+	"bimmel/server/internal/geo"
 	"bimmel/server/internal/realtime/realtimetest"
 	"bimmel/server/internal/timetable/timetabletest"
 )
@@ -30,12 +31,13 @@ type randomTrip struct {
 // connections, and real-time data for it.
 type randomNetwork struct {
 	*rand.Rand
-	builder *timetabletest.Builder
-	trips   []randomTrip
+	builder   *timetabletest.Builder
+	trips     []randomTrip
+	positions map[string]geo.Point
 }
 
 func buildRandomSnapshot(t *testing.T, random *rand.Rand, now time.Time) *feed.Snapshot {
-	network := &randomNetwork{Rand: random, builder: timetabletest.NewBuilder()}
+	network := &randomNetwork{Rand: random, builder: timetabletest.NewBuilder(), positions: map[string]geo.Point{}}
 	network.builder.AddService("both", "20270111", "20270112").AddService("first", "20270111")
 	network.addStations()
 	for line := range randomLineCount {
@@ -65,9 +67,11 @@ func (n *randomNetwork) addStations() {
 	for station := range randomStationCount {
 		lat, lon := 51+float64(station/2)*0.03+n.Float64()*0.005, 13.7
 		for platform := range 2 {
+			id, position := fmt.Sprintf("S%d-%d", station, platform), geo.Point{Lat: lat, Lon: lon + float64(platform)*0.001}
+			n.positions[id] = position
 			n.builder.AddStop(timetabletest.Stop{
-				ID: fmt.Sprintf("S%d-%d", station, platform), Parent: fmt.Sprint("S", station),
-				Lat: lat, Lon: lon + float64(platform)*0.001, Wheelchair: []int{0, 0, 1, 1, 1, 2}[n.IntN(6)],
+				ID: id, Parent: fmt.Sprint("S", station),
+				Lat: position.Lat, Lon: position.Lon, Wheelchair: []int{0, 0, 1, 1, 1, 2}[n.IntN(6)],
 			})
 		}
 	}
@@ -110,12 +114,18 @@ func (n *randomNetwork) addContinuations() {
 }
 
 func (n *randomNetwork) addTransferRules() {
-	for range 25 {
+	for range 150 {
 		from, to := n.pickTrip(), n.pickTrip()
 		rule := timetabletest.Transfer{
 			From: from.platforms[n.IntN(len(from.platforms))], To: to.platforms[n.IntN(len(to.platforms))],
 			Type: []int{1, 2, 2, 3}[n.IntN(4)], Seconds: 60 * n.IntN(12),
 		}
+		meters := geo.Distance(n.positions[rule.From], n.positions[rule.To])
+		if meters > geo.MaxAccessMeters {
+			continue
+		}
+		// The importer skips a rule that is too short for its distance.
+		rule.Seconds += int(meters) / 100 * 60
 		switch n.IntN(3) {
 		case 0:
 			rule.FromTrip = from.id
