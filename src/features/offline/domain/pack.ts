@@ -136,16 +136,29 @@ export interface PackQuery {
   readonly limit: number;
 }
 
+/** Finds, by binary search, the index of the first call that has not departed at `time`. */
+function findFirstCallIndex(calls: Pack['calls'], time: number): number {
+  let low = 0;
+  let high = calls.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (hasDeparted(calls[middle]?.[0] ?? Infinity, time)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Returns the departures from `time` on, as the API would without real-time data. */
 export function getPackBoard(
   pack: Pack,
   { time, lineIds, limit }: PackQuery
 ): Board {
   const departures: Departure[] = [];
-  for (const [plannedTime, variantIndex, tripId] of pack.calls) {
+  const upcomingCalls = pack.calls.slice(findFirstCallIndex(pack.calls, time));
+  for (const [plannedTime, variantIndex, tripId] of upcomingCalls) {
     if (departures.length === limit) break;
     const variant = pack.variants[variantIndex];
-    if (!variant || hasDeparted(plannedTime, time)) continue;
+    if (!variant) continue;
     if (lineIds.length > 0 && !lineIds.includes(variant.lineId)) continue;
     departures.push({
       ...variant,

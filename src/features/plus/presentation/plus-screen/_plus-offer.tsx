@@ -4,7 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import {
@@ -24,6 +24,9 @@ import { PlusBenefits } from './_plus-benefits';
 import { PlusHeader } from './_plus-header';
 import { PlusOutcome } from './_plus-outcome';
 import { PlusPlans, PlusPlansSkeleton } from './_plus-plans';
+
+/** In a lower window, fixed actions would cover the plans, so they follow them instead. */
+const FIXED_ACTIONS_MIN_HEIGHT = 740;
 
 function PlusActions({
   plan,
@@ -85,14 +88,14 @@ export function PlusOffer(): ReactElement {
   const offeredPlans = plans.status === 'loaded' ? plans.plans : [];
   const selectedPlan =
     offeredPlans.find((plan) => plan.id === selectedId) ?? offeredPlans[0];
+  const { height, fontScale } = useWindowDimensions();
+  const areActionsFixed = height / fontScale >= FIXED_ACTIONS_MIN_HEIGHT;
+  const actions = <PlusActions plan={selectedPlan} />;
 
   useEffect(() => void loadPlans(), [loadPlans]);
 
   return (
-    <Screen
-      header={<PlusHeader />}
-      footer={<PlusActions plan={selectedPlan} />}
-    >
+    <Screen header={<PlusHeader />} footer={areActionsFixed && actions}>
       {isLapsed ? (
         <Banner
           tone="warning"
@@ -129,6 +132,7 @@ export function PlusOffer(): ReactElement {
           />
         </Card>
       )}
+      {!areActionsFixed && actions}
       {isLapsed && (
         <Button
           variant="neutral"

@@ -13,6 +13,7 @@ import type { Tone } from '@/core/theme';
 
 import type { PurchaseOutcome } from '../../data/purchase-store';
 import { usePlusServices } from '../plus-services';
+import { useHasPlus } from '../use-plus';
 
 const APPEARANCES = {
   purchased: { tone: 'accent', icon: CircleCheck },
@@ -25,15 +26,18 @@ const APPEARANCES = {
   restoreFailed: { tone: 'danger', icon: CircleAlert },
 } as const satisfies Record<PurchaseOutcome, { tone: Tone; icon: LucideIcon }>;
 
-/** The result of the last purchase or restore. */
+/** The result of the last purchase or restore, until a later entitlement contradicts it. */
 export function PlusOutcome(): ReactElement | null {
   const { t } = useTranslation('plus');
   const operation = useStore(
     usePlusServices().purchaseStore,
     (state) => state.operation
   );
+  const hasPlus = useHasPlus();
   if (operation.status !== 'finished') return null;
   const { outcome } = operation;
+  const hasSucceeded = outcome === 'purchased' || outcome === 'restored';
+  if (hasSucceeded !== hasPlus) return null;
   return (
     <View testID="plus-outcome">
       <Banner

@@ -130,6 +130,17 @@ describe('purchase', () => {
     }
   );
 
+  test('a pending purchase that the store approves becomes active', async () => {
+    const app = await renderOffer();
+    setStoreMode(app, 'pending');
+    await pressButton('Start free trial');
+
+    await grantPlus(app, 'yearly');
+
+    expect(screen.getByText('Your free trial is running')).toBeVisible();
+    expect(screen.queryByText('Waiting for the store')).toBeNull();
+  });
+
   test('a slow purchase cannot be started twice', async () => {
     const app = await renderOffer();
     const purchase = jest.spyOn(app.services.plus.billing, 'purchase');
