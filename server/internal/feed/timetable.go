@@ -119,6 +119,7 @@ func (l *timetableLoader) downloadFeed(ctx context.Context, previous validator) 
 		defer discardFile(file)
 		path = file.Name()
 		current, err = l.endpoint.download(ctx, previous, func(body io.Reader) error {
+			l.logger.Info("downloading the timetable")
 			_, err := io.Copy(file, body)
 			return err
 		})

@@ -11,7 +11,7 @@ import (
 )
 
 // cacheHeader carries the format version. Increase it whenever Feed or the import rules change.
-const cacheHeader = "bimmel-feed-cache 2\n"
+const cacheHeader = "bimmel-feed-cache 3\n"
 
 // tripBatchSize limits one gob message, which gob buffers whole when it encodes and decodes.
 const tripBatchSize = 1000

@@ -107,3 +107,11 @@ type Transfer struct {
 	// MinSeconds is min_transfer_time, or NoTime.
 	MinSeconds int32
 }
+
+// HasMinTime reports whether MinSeconds applies. Feeds also write 0 for "none", unless Type requires a time.
+func (t *Transfer) HasMinTime() bool {
+	if t.Type == TransferMinimumTime {
+		return t.MinSeconds != NoTime
+	}
+	return t.Type < TransferMinimumTime && t.MinSeconds > 0
+}

@@ -16,8 +16,8 @@ import (
 
 // Default limits. The national feed expands to about 5 GB, of which Saxony needs under 100 MB in memory.
 const (
-	DefaultMaxUncompressedBytes = 16 << 30
-	DefaultMaxRetainedBytes     = 400 << 20
+	defaultMaxUncompressedBytes = 16 << 30
+	defaultMaxRetainedBytes     = 400 << 20
 )
 
 // Options configures Read.
@@ -42,6 +42,8 @@ type importer struct {
 
 	agencyNames   map[string]string
 	regionStopIDs map[string]bool
+	// usedServiceIDs holds the service_id of every trip, kept or not.
+	usedServiceIDs map[string]bool
 	// Each ID table assigns the indexes of the matching slice of feed.
 	stopIDs, tripIDs, routeIDs, serviceIDs, shapeIDs idTable
 }
@@ -64,7 +66,7 @@ func ReadFile(ctx context.Context, path string, options Options) (*Feed, error) 
 // refer to. A malformed row is an error that names file, line and cause. A well-formed row that contradicts
 // the rest of the feed is skipped and counted.
 func Read(ctx context.Context, source io.ReaderAt, size int64, options Options) (*Feed, error) {
-	archive, err := openArchive(source, size, cmp.Or(options.MaxUncompressedBytes, DefaultMaxUncompressedBytes))
+	archive, err := openArchive(source, size, cmp.Or(options.MaxUncompressedBytes, defaultMaxUncompressedBytes))
 	if err != nil {
 		return nil, err
 	}
@@ -72,9 +74,10 @@ func Read(ctx context.Context, source io.ReaderAt, size int64, options Options) 
 		archive:          archive,
 		logger:           cmp.Or(options.Logger, slog.New(slog.DiscardHandler)),
 		feed:             &Feed{Version: archive.computeVersion(options.Region), Region: options.Region, SkippedRows: map[string]int{}},
-		maxRetainedBytes: cmp.Or(options.MaxRetainedBytes, DefaultMaxRetainedBytes),
+		maxRetainedBytes: cmp.Or(options.MaxRetainedBytes, defaultMaxRetainedBytes),
 	}
 	start := time.Now()
+	im.logger.Info("reading GTFS feed", "bytes", size)
 	// stop_times.txt decides which trips are kept, and so which rows of the later files.
 	steps := []func(context.Context) error{
 		im.readAgencies, im.findRegionStops, im.readStopTimes, im.readStops, im.readTrips,
@@ -94,7 +97,7 @@ func Read(ctx context.Context, source io.ReaderAt, size int64, options Options) 
 	if len(feed.Trips) == 0 {
 		return nil, fmt.Errorf("stop_times.txt: no usable trip calls inside the region %+v; skipped rows: %v", feed.Region, feed.SkippedRows)
 	}
-	im.logger.Info("read GTFS feed", "trips", len(feed.Trips), "stops", len(feed.Stops), "duration", time.Since(start))
+	im.logger.Info("read GTFS feed", "trips", len(feed.Trips), "stops", len(feed.Stops), "duration", time.Since(start).Round(time.Millisecond).String())
 	return feed, nil
 }
 

@@ -121,7 +121,7 @@ func (r *row) getTime(column column) int32 {
 	return seconds
 }
 
-// getPoint returns false if both fields are empty.
+// getPoint returns false if both fields are empty, or both 0, which exporters write for an unknown position.
 func (r *row) getPoint(latColumn, lonColumn column) (geo.Point, bool) {
 	latText, lonText := r.getRaw(latColumn), r.getRaw(lonColumn)
 	if latText == "" && lonText == "" {
@@ -134,5 +134,5 @@ func (r *row) getPoint(latColumn, lonColumn column) (geo.Point, bool) {
 		r.fail("%s %.40q and %s %.40q are not a position in decimal degrees", latColumn.name, latText, lonColumn.name, lonText)
 		return geo.Point{}, false
 	}
-	return point, true
+	return point, point != geo.Point{}
 }

@@ -30,11 +30,10 @@ func (im *importer) bindCalendar(header *header) func(*row) {
 		weekdays[weekday] = header.requireColumn(strings.ToLower(time.Weekday(weekday).String()))
 	}
 	return func(row *row) {
-		index, ok := im.serviceIDs.find(row.getRaw(id))
-		if !ok {
+		service := im.findService("calendar.txt", row.getRaw(id))
+		if service == nil {
 			return
 		}
-		service := &im.feed.Services[index]
 		if service.Period != (Period{}) {
 			im.skipRow("calendar.txt: duplicate service_id")
 			return
@@ -49,11 +48,10 @@ func (im *importer) bindCalendar(header *header) func(*row) {
 func (im *importer) bindCalendarDates(header *header) func(*row) {
 	id, date, exception := header.requireColumn("service_id"), header.requireColumn("date"), header.requireColumn("exception_type")
 	return func(row *row) {
-		index, ok := im.serviceIDs.find(row.getRaw(id))
-		if !ok {
+		service := im.findService("calendar_dates.txt", row.getRaw(id))
+		if service == nil {
 			return
 		}
-		service := &im.feed.Services[index]
 		switch exceptionType := row.getRaw(exception); exceptionType {
 		case exceptionAdded:
 			service.Added = append(service.Added, row.getDate(date))
@@ -64,4 +62,15 @@ func (im *importer) bindCalendarDates(header *header) func(*row) {
 		}
 		row.retain(dateBytes)
 	}
+}
+
+// findService returns nil if no kept trip has serviceID. If no trip at all has it, it counts the row of fileName.
+func (im *importer) findService(fileName, serviceID string) *Service {
+	if index, ok := im.serviceIDs.find(serviceID); ok {
+		return &im.feed.Services[index]
+	}
+	if !im.usedServiceIDs[serviceID] {
+		im.skipRow(fileName + ": service_id is not in trips.txt")
+	}
+	return nil
 }

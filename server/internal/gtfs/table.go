@@ -70,10 +70,10 @@ func (im *importer) readTable(ctx context.Context, table table) error {
 		if rowCount%rowsPerCancellationCheck == 0 {
 			row.err = cmp.Or(row.err, ctx.Err())
 		}
+		rowCount++
 		if rowCount%rowsPerProgressLog == 0 {
 			im.logger.Info("reading GTFS file", "file", table.name, "rows", rowCount)
 		}
-		rowCount++
 
 		switch {
 		case row.err != nil:

@@ -3,17 +3,23 @@ package gtfs
 import (
 	"context"
 	"math"
+	"strings"
 )
 
 // noRoute is Trip.Route until the trip's row of trips.txt is read.
 const noRoute = -1
 
 func (im *importer) readTrips(ctx context.Context) error {
+	im.usedServiceIDs = map[string]bool{}
 	return im.readTable(ctx, table{name: "trips.txt", hasFreeText: true, bind: func(header *header) func(*row) {
 		id, route, service := header.requireColumn("trip_id"), header.requireColumn("route_id"), header.requireColumn("service_id")
 		headsign, shortName := header.findColumn("trip_headsign"), header.findColumn("trip_short_name")
 		direction, block, shape := header.findColumn("direction_id"), header.findColumn("block_id"), header.findColumn("shape_id")
 		return func(row *row) {
+			if serviceID := row.getRaw(service); !im.usedServiceIDs[serviceID] {
+				im.usedServiceIDs[strings.Clone(serviceID)] = true
+				row.retain(smallRowBytes + len(serviceID))
+			}
 			index, ok := im.tripIDs.find(row.getRaw(id))
 			if !ok {
 				return

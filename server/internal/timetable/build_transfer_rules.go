@@ -88,7 +88,7 @@ func (t *Timetable) computeRuleTransfer(transfer *gtfs.Transfer, from, to Platfo
 	switch {
 	case transfer.Type == gtfs.TransferImpossible:
 		return TransferForbidden
-	case transfer.MinSeconds > 0 || (transfer.MinSeconds == 0 && transfer.Type == gtfs.TransferMinimumTime):
+	case transfer.HasMinTime():
 		return transfer.MinSeconds
 	case transfer.Type == gtfs.TransferTimed && t.StopOf(from) == t.StopOf(to):
 		// The connection waits.

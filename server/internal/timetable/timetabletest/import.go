@@ -6,6 +6,7 @@ import (
 	"io"
 	"maps"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -30,10 +31,14 @@ func (b *Builder) Feed(t testing.TB) *gtfs.Feed {
 	return feed
 }
 
-// Build imports the feed and returns its timetable. It fails the test if the importer skips a row.
+// Build imports the feed and returns its timetable. It fails the test if the importer skips a row
+// other than that of an unused service.
 func (b *Builder) Build(t testing.TB) *timetable.Timetable {
 	t.Helper()
 	feed := b.Feed(t)
+	maps.DeleteFunc(feed.SkippedRows, func(reason string, _ int) bool {
+		return strings.HasSuffix(reason, "service_id is not in trips.txt")
+	})
 	require.Empty(t, feed.SkippedRows)
 	built, err := timetable.Build(feed)
 	require.NoError(t, err)
