@@ -3,6 +3,7 @@ package timetable
 import (
 	"cmp"
 	"regexp"
+	"strings"
 
 	"bimmel/server/internal/gtfs"
 )
@@ -15,12 +16,15 @@ const (
 	typeSuburbanRail     = 109
 )
 
+const longDistanceCategories = `ICE|IC|ECE|ECM|EC|EN|NJ|RJX|RJ|FLX|TGV`
+
 var (
 	replacementBusName = regexp.MustCompile(`^S?EV(?:$|\PL)`)
 	cablewayName       = regexp.MustCompile(`(?i)seilbahn|schwebebahn`)
 	coachAgency        = regexp.MustCompile(`(?i)flixbus|blablacar`)
 	longDistanceAgency = regexp.MustCompile(`(?i)fernverkehr|flixtrain|european sleeper|leo express|regiojet|pkp intercity`)
-	longDistanceName   = regexp.MustCompile(`^(ICE|IC|ECE|ECM|EC|EN|NJ|RJX|RJ|FLX|TGV)(?: ?(\d.*))?$`)
+	longDistanceName   = regexp.MustCompile(`^(?:` + longDistanceCategories + `|(?i:intercity|eurocity|nightjet|railjet|flixtrain))(?:$|\PL)`)
+	longDistanceNumber = regexp.MustCompile(`^(` + longDistanceCategories + `) ?(\d.*)$`)
 	suburbanName       = regexp.MustCompile(`^S ?\d`)
 	regionalName       = regexp.MustCompile(`^(?:(?:RE|RB|IRE|MEX|FEX|Os|Sp)(?:$|\PL)|[CLTU] ?\d)`)
 	bareNumber         = regexp.MustCompile(`^\d+$`)
@@ -33,11 +37,12 @@ var (
 func classifyRoute(route *gtfs.Route) (Mode, string) {
 	name := cmp.Or(route.ShortName, route.LongName, route.ID)
 	mode := classifyRouteType(route.Type)
+	isBus := mode == ModeBus || replacementBusName.MatchString(name)
 	switch {
+	case isBus && isLongDistanceBus(route, name):
+		return ModeCoach, name
 	case replacementBusName.MatchString(name):
 		return ModeBus, name
-	case mode == ModeBus && coachAgency.MatchString(route.Agency):
-		return ModeCoach, name
 	case cablewayName.MatchString(route.ShortName):
 		return ModeCableway, name
 	case !mode.IsRail():
@@ -53,6 +58,12 @@ func classifyRoute(route *gtfs.Route) (Mode, string) {
 	default:
 		return mode, name
 	}
+}
+
+// isLongDistanceBus includes a bus that replaces a long-distance train, because it needs that train's ticket.
+func isLongDistanceBus(route *gtfs.Route, name string) bool {
+	replacedName := strings.TrimSpace(replacementBusName.ReplaceAllString(name, ""))
+	return coachAgency.MatchString(route.Agency) || longDistanceAgency.MatchString(route.Agency) || longDistanceNumber.MatchString(replacedName)
 }
 
 // classifyRouteType covers basic and extended types. An unknown type is a bus.
@@ -81,7 +92,7 @@ func classifyRouteType(routeType int) Mode {
 // formatLongDistanceName returns the category and the number, such as "ICE 50". The national feed gives most
 // of these lines only a number.
 func formatLongDistanceName(route *gtfs.Route, name string) string {
-	if match := longDistanceName.FindStringSubmatch(name); match != nil && match[2] != "" {
+	if match := longDistanceNumber.FindStringSubmatch(name); match != nil {
 		return match[1] + " " + match[2]
 	}
 	switch {
