@@ -48,18 +48,18 @@ func List(tt *timetable.Timetable, overlay *realtime.Overlay, query Query) []Row
 	b := board{tt: tt, overlay: overlay, query: query, from: query.From.Unix(), latest: query.Until.Unix() - 1}
 	b.rows = make([]Row, 0, query.Limit+1)
 
-	// A call's expected time is between Call.Departure + earliness and Call.Departure + lateness.
+	// A call's expected time is between Call.Departure + minOffset and Call.Departure + maxOffset.
 	delays := overlay.StopDelays(query.Stop)
-	b.earliness, b.lateness = int64(delays.Min), int64(delays.Max)
+	b.minOffset, b.maxOffset = int64(delays.Min), int64(delays.Max)
 	if query.IsArrivals {
-		b.earliness -= int64(tt.Stops[query.Stop].MaxDwell)
+		b.minOffset -= int64(tt.Stops[query.Stop].MaxDwell)
 	}
-	firstDate, lastDate := tt.DatesBetween(time.Unix(b.from-b.lateness, 0), time.Unix(b.latest-b.earliness, 0))
+	firstDate, lastDate := tt.DatesBetween(time.Unix(b.from-b.maxOffset, 0), time.Unix(b.latest-b.minOffset, 0))
 	for date := firstDate; date <= lastDate; date++ {
 		b.addScheduledCalls(date)
 	}
 	for _, call := range overlay.AddedCalls(query.Stop) {
-		b.addExtraCall(call)
+		b.addRealtimeCall(call)
 	}
 	return b.rows
 }
@@ -69,7 +69,7 @@ type board struct {
 	overlay *realtime.Overlay
 	query   Query
 
-	earliness, lateness int64
+	minOffset, maxOffset int64
 	// from and latest bound the expected time, inclusively. latest decreases once the board is full.
 	from, latest int64
 	rows         []Row
@@ -78,39 +78,45 @@ type board struct {
 func (b *board) addScheduledCalls(date timetable.Date) {
 	dayStart, services := b.tt.DayStart(date), b.tt.ServicesOn(date)
 	calls := b.tt.Stops[b.query.Stop].Calls
-	first, _ := slices.BinarySearchFunc(calls, b.from-b.lateness-dayStart, func(call timetable.Call, seconds int64) int {
+	first, _ := slices.BinarySearchFunc(calls, b.from-b.maxOffset-dayStart, func(call timetable.Call, seconds int64) int {
 		return cmp.Compare(int64(call.Departure), seconds)
 	})
 	for _, call := range calls[first:] {
-		if dayStart+int64(call.Departure)+b.earliness > b.latest {
+		if dayStart+int64(call.Departure)+b.minOffset > b.latest {
 			return
 		}
 		if !services.Contains(call.Service) {
 			continue
 		}
 		pattern, position := b.tt.PatternOf(call.Trip), int(call.Position)
-		isListed := pattern.CanBoard[position]
+		isAllowed := pattern.CanBoard[position]
 		if b.query.IsArrivals {
-			isListed = pattern.CanAlight[position]
+			isAllowed = pattern.CanAlight[position]
 		}
 		update := b.overlay.FindUpdate(call.Trip, date)
-		if isListed && (update == nil || !update.IsHidden) {
+		if isAllowed && b.connectsOtherStop(pattern.Platforms, position) && (update == nil || !update.IsHidden) {
 			row := Row{Line: pattern.Line, Position: position, trip: call.Trip, date: date}
 			b.insertRow(row, dayStart, b.tt.StopTimes(call.Trip)[position], update.StopAt(position))
 		}
 	}
 }
 
-func (b *board) addExtraCall(call realtime.AddedCall) {
+func (b *board) addRealtimeCall(call realtime.AddedCall) {
 	trip, position := call.Trip, call.Position
-	isListed := position < len(trip.Platforms)-1
-	if b.query.IsArrivals {
-		isListed = position > 0
-	}
-	if isListed {
+	if b.connectsOtherStop(trip.Platforms, position) {
 		row := Row{Line: trip.Line, Position: position, trip: realtime.NoTrip, date: trip.Date, added: trip}
 		b.insertRow(row, b.tt.DayStart(trip.Date), trip.StopTimes[position], trip.Stops[position])
 	}
+}
+
+// connectsOtherStop reports whether the trip goes on to another stop after position, or for arrivals comes from
+// one. At a terminus, many trips call at an arrival platform and then at a second platform.
+func (b *board) connectsOtherStop(platforms []timetable.PlatformIndex, position int) bool {
+	others := platforms[position+1:]
+	if b.query.IsArrivals {
+		others = platforms[:position]
+	}
+	return slices.ContainsFunc(others, func(platform timetable.PlatformIndex) bool { return b.tt.Platforms[platform].Stop != b.query.Stop })
 }
 
 // insertRow sets the times of row and keeps it if it is among the first rows of the query.

@@ -81,6 +81,16 @@ func TestDeparturesAndArrivalsFollowBoardingRules(t *testing.T) {
 	}
 }
 
+func TestMoveBetweenPlatformsOfATerminusIsNotListed(t *testing.T) {
+	tt := timetabletest.NewBuilder().
+		AddTrip(trip{ID: "t", Calls: "de:14612:1:1:1 08:00, de:14612:1:1:2 08:01, de:14612:2:1:1 08:10, de:14612:2:1:2 08:11"}).Build(t)
+	arrivalsAtOrigin := newQuery(t, tt, "de:14612:1", "2027-01-11 07:00")
+	arrivalsAtOrigin.IsArrivals = true
+
+	assert.Empty(t, listRows(tt, nil, arrivalsAtOrigin))
+	assert.Empty(t, listRows(tt, nil, newQuery(t, tt, "de:14612:2", "2027-01-11 07:00")))
+}
+
 func TestLineFilterAppliesBeforeLimit(t *testing.T) {
 	tt := timetabletest.NewBuilder().
 		AddTrip(trip{ID: "a", Route: "1", Calls: "A 08:00, B 08:05"}).

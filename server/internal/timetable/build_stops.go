@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"maps"
 	"slices"
+	"strings"
 
 	"bimmel/server/internal/geo"
 )
@@ -68,7 +69,7 @@ func (b *builder) addStop(id string, group, served []int) {
 			stationWheelchair = cmp.Or(stationWheelchair, Wheelchair(station.Wheelchair))
 		}
 	}
-	stop.FullName = cmp.Or(stationName, findMostFrequent(nameCounts), id)
+	stop.FullName = strings.ReplaceAll(cmp.Or(stationName, findMostFrequent(nameCounts), id), " ,", ",")
 	stop.Areas = findAreas(cmp.Or(findNationalStopID(id), rows[served[0]].ID), stop.Position)
 
 	for _, row := range group {

@@ -1,6 +1,7 @@
 package timetable
 
 import (
+	"cmp"
 	"regexp"
 	"strings"
 	"unicode"
@@ -12,12 +13,15 @@ const minStopsPerTown = 2
 var (
 	// townPrefix splits a name without a comma, such as "Bad Schandau Elbkai", "Arnsdorf (b Dresden) Markt"
 	// or "Cotta b Pirna Gasthof", into a possible town and the rest.
-	townPrefix = regexp.MustCompile(`^((?:(?:Bad|Stadt|Dorf|Kurort|Groß|Klein|Lutherstadt|St\.) )?\pL[^ (]+` +
-		`(?: ?\([^)]*\)| (?:b\.?|bei|a\.?|a d|am|in|an der) \S+| [A-Z]{2,3}\b)?)[ -]?(.*)$`)
+	townPrefix = regexp.MustCompile(`^(\S+/Kr [A-Z]+|(?:(?:Bad|Stadt|Dorf|Kurort|Groß|Klein|Lutherstadt|St\.) )?\pL[^ (]+` +
+		`(?: ?\([^)]*\)| (?:b\.?|bei|a d|a\.?|am|in|an der) \S+)?)(.*)$`)
 	// nonTown matches words that start street names.
-	nonTown = regexp.MustCompile(`^(?:Am|An|Auf|Im|In|Zu[mr]|Abzw\.?|Bahnhof|Fährstelle|Straße|Platz|(?:Alte|Neue|Große|Kleine|Obere|Untere)[rs]?)(?: |$)`)
+	nonTown = regexp.MustCompile(`^(?:Am|An|Auf|Im|In|Zu[mr]|Abzw\.?|Abzweig|Bahnhof|Fährstelle|Straße|Platz|(?:Alte|Neue|Große|Kleine|Obere|Untere)[rs]?)(?: |$)`)
 	// streetSuffix matches the rest of a name such as "Prager Straße".
 	streetSuffix = regexp.MustCompile(`^(?:Straße|Str\.?|Platz|Weg|Allee|Landstraße|Ring)(?:$| ?[/(]| \p{Lu})`)
+
+	// townAbbreviations holds the forms with which the Dresden area's data shortens long names.
+	townAbbreviations = map[string]string{"DD": "Dresden", "Dipp.": "Dippoldiswalde", "FTL": "Freital", "KM": "Kamenz", "PIR": "Pirna"}
 
 	platformPrefix = regexp.MustCompile(`(?i)^(?:gleis|gl\.?|bahnsteig|bstg\.?|steig) ?(\d)`)
 	slugLetters    = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "ß", "ss")
@@ -50,10 +54,14 @@ func proposeTown(stop *Stop) (town, name string) {
 		return town, name
 	}
 	match := townPrefix.FindStringSubmatch(stop.FullName)
-	if match == nil || stop.Areas == 0 || nonTown.MatchString(match[1]) || streetSuffix.MatchString(match[2]) {
+	if match == nil || stop.Areas == 0 {
 		return "", stop.FullName
 	}
-	return match[1], match[2]
+	town, name = cmp.Or(townAbbreviations[match[1]], match[1]), strings.TrimLeft(match[2], " -")
+	if nonTown.MatchString(town) || streetSuffix.MatchString(name) {
+		return "", stop.FullName
+	}
+	return town, name
 }
 
 // normalizePlatformCode returns "13" for "Gl.13".
