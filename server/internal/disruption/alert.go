@@ -105,8 +105,8 @@ func (d *Disruption) addLines(tt *timetable.Timetable, lines []timetable.LineInd
 }
 
 func findSelectorLines(tt *timetable.Timetable, selector *gtfsrt.EntitySelector) []timetable.LineIndex {
-	if feedTrip, _ := tt.FindFeedTrip(selector.GetTrip().GetTripId()); len(feedTrip.Trips) > 0 {
-		return []timetable.LineIndex{tt.PatternOf(feedTrip.Trips[0]).Line}
+	if line, ok := tt.FindLineByTrip(selector.GetTrip().GetTripId()); ok {
+		return []timetable.LineIndex{line}
 	}
 	for _, routeID := range []string{selector.GetRouteId(), selector.GetTrip().GetRouteId()} {
 		if line, ok := tt.FindLineByRoute(routeID); ok {

@@ -26,7 +26,7 @@ func (b *builder) addTrip(update *gtfsrt.TripUpdate) bool {
 
 // replaceTrip hides a scheduled run, and adds the listed stops under its ID.
 func (b *builder) replaceTrip(update *gtfsrt.TripUpdate) bool {
-	feedTrip, _ := b.tt.FindFeedTrip(update.GetTrip().GetTripId())
+	feedTrip := b.findFeedTrip(update.GetTrip())
 	replaced, ok := b.selectRun(feedTrip.Trips, update.GetTrip())
 	if !ok || !b.addListedTrip(update, b.tt.Trips[replaced.trip].ID, replaced.date) {
 		return false
@@ -69,7 +69,7 @@ func (b *builder) addListedTrip(update *gtfsrt.TripUpdate, id string, date timet
 // duplicateTrip copies a scheduled trip to the ID, date and start time in trip_properties.
 func (b *builder) duplicateTrip(update *gtfsrt.TripUpdate) bool {
 	properties := update.GetTripProperties()
-	feedTrip, _ := b.tt.FindFeedTrip(update.GetTrip().GetTripId())
+	feedTrip := b.findFeedTrip(update.GetTrip())
 	_, isIDTaken := b.tt.FindFeedTrip(properties.GetTripId())
 	date, dateErr := gtfs.ParseDate(properties.GetStartDate())
 	startTime, timeErr := gtfs.ParseTime(properties.GetStartTime())

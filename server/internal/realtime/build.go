@@ -85,7 +85,7 @@ func (b *builder) applyUpdate(update *gtfsrt.TripUpdate) bool {
 }
 
 func (b *builder) applyByID(update *gtfsrt.TripUpdate) bool {
-	feedTrip, _ := b.tt.FindFeedTrip(update.GetTrip().GetTripId())
+	feedTrip := b.findFeedTrip(update.GetTrip())
 	matched, ok := b.selectRun(feedTrip.Trips, update.GetTrip())
 	if !ok {
 		return false
@@ -146,10 +146,7 @@ func (b *builder) findLine(descriptor *gtfsrt.TripDescriptor) (timetable.LineInd
 	if line, ok := b.tt.FindLineByRoute(descriptor.GetRouteId()); ok {
 		return line, true
 	}
-	if feedTrip, _ := b.tt.FindFeedTrip(descriptor.GetTripId()); len(feedTrip.Trips) > 0 {
-		return b.tt.PatternOf(feedTrip.Trips[0]).Line, true
-	}
-	return 0, false
+	return b.tt.FindLineByTrip(descriptor.GetTripId())
 }
 
 func hasContent(update TripUpdate) bool {

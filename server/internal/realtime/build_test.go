@@ -103,6 +103,7 @@ func TestUpdateThatFitsNoSingleRunIsDropped(t *testing.T) {
 		"invalid date":                          {ID: "t1", Date: "2027-01-13", IsCancelled: true},
 		"stops of another trip":                 {ID: "t1", Stops: []stop{{Sequence: 1, ID: "F"}, {Sequence: 2, ID: "G"}}},
 		"stops outside the region":              {ID: "t1", Stops: []stop{{Sequence: 1, ID: "de:09162:100"}}},
+		"route of another trip":                 {ID: "t1", Route: "3", IsCancelled: true},
 		"frequency trip without start_time":     {ID: "frequent", IsCancelled: true},
 		"route and start time of two trips":     {Route: "11", StartTime: "09:00:00", IsCancelled: true},
 		"unknown trip_id that no stop confirms": {ID: "old", Route: "11", StartTime: "08:00:00", IsCancelled: true},

@@ -18,6 +18,16 @@ type runKey struct {
 	date timetable.Date
 }
 
+// findFeedTrip returns no trips if route_id names another line: a new feed release has then reused the trip_id.
+func (b *builder) findFeedTrip(descriptor *gtfsrt.TripDescriptor) timetable.FeedTrip {
+	tripLine, _ := b.tt.FindLineByTrip(descriptor.GetTripId())
+	if routeLine, ok := b.tt.FindLineByRoute(descriptor.GetRouteId()); ok && routeLine != tripLine {
+		return timetable.FeedTrip{}
+	}
+	feedTrip, _ := b.tt.FindFeedTrip(descriptor.GetTripId())
+	return feedTrip
+}
+
 // selectRun returns the only run of trips that descriptor can mean.
 func (b *builder) selectRun(trips []timetable.TripIndex, descriptor *gtfsrt.TripDescriptor) (runKey, bool) {
 	if len(trips) > 1 {

@@ -91,6 +91,15 @@ func (t *Timetable) FindLineByRoute(routeID string) (LineIndex, bool) {
 	return line, ok
 }
 
+// FindLineByTrip resolves a trip_id of the feed to its line.
+func (t *Timetable) FindLineByTrip(tripID string) (LineIndex, bool) {
+	trips := t.feedTrips[tripID].Trips
+	if len(trips) == 0 {
+		return 0, false
+	}
+	return t.PatternOf(trips[0]).Line, true
+}
+
 // FindFeedTrip resolves a trip_id of the feed, including that of a merged duplicate, or a Trip.ID.
 func (t *Timetable) FindFeedTrip(id string) (FeedTrip, bool) {
 	feedTrip, ok := t.feedTrips[id]
