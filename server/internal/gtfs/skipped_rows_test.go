@@ -100,3 +100,10 @@ func TestInconsistentTransferIsSkippedAndCounted(t *testing.T) {
 func TestTransferOutsideRegionIsNotCounted(t *testing.T) {
 	assert.Empty(t, readFeedWithTransfer(t, "X,X,remote,2,120").SkippedRows)
 }
+
+func TestEmptyOptionalFileIsCounted(t *testing.T) {
+	files := newFiles()
+	files["calendar_dates.txt"] = ""
+
+	assert.Equal(t, map[string]int{"calendar_dates.txt: the file is empty": 1}, readFeed(t, files).SkippedRows)
+}

@@ -91,6 +91,9 @@ func (im *importer) readTable(ctx context.Context, table table) error {
 	if names == nil && !table.isOptional {
 		return fmt.Errorf("%s line 1: the file is empty", table.name)
 	}
+	if names == nil {
+		im.skipRow(table.name + ": the file is empty")
+	}
 	return nil
 }
 

@@ -86,6 +86,12 @@ func TestMalformedJSONIsBadRequest(t *testing.T) {
 	newTestClient(t, newPostplatzServer(t)).sendRequest(request).requireError(http.StatusBadRequest, "invalid_parameter")
 }
 
+func TestMissingBodyIsNamed(t *testing.T) {
+	response := newTestClient(t, newPostplatzServer(t)).sendJSON(http.MethodPost, "/departures/batch", nil)
+
+	assert.Equal(t, "a POST request needs a JSON body", response.requireError(http.StatusBadRequest, "invalid_parameter"))
+}
+
 func TestUnknownPathGetsJSONError(t *testing.T) {
 	newTestClient(t, newPostplatzServer(t)).get("/unknown").requireError(http.StatusNotFound, "not_found")
 }

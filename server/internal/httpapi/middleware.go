@@ -51,11 +51,14 @@ func newContextMiddleware(proxies trustedProxies) fiber.Handler {
 	}
 }
 
-// requireJSONBody refuses what Fiber would otherwise decode: forms, XML, and compressed bodies, whose expanded
-// size has no limit.
+// requireJSONBody refuses a missing body, and what Fiber would otherwise decode: forms, XML, and compressed
+// bodies, whose expanded size has no limit.
 func requireJSONBody(c *fiber.Ctx) error {
-	if len(c.Request().Body()) == 0 {
+	if c.Method() != fiber.MethodPost && c.Method() != fiber.MethodPut {
 		return c.Next()
+	}
+	if len(c.Request().Body()) == 0 {
+		return newError(http.StatusBadRequest, "invalid_parameter", "a %s request needs a JSON body", c.Method())
 	}
 	if encoding := c.Get(fiber.HeaderContentEncoding); encoding != "" {
 		return newError(http.StatusUnsupportedMediaType, "unsupported_media_type", "Content-Encoding %.100q is not supported", encoding)
