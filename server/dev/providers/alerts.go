@@ -95,7 +95,7 @@ func (s *server) buildAlerts(now time.Time) []*gtfsrt.FeedEntity {
 
 // resolveValidity returns the instants of period. end is zero if the period has no end.
 func (s *server) resolveValidity(period validity, now time.Time) (start, end time.Time) {
-	today := s.getDayStart(s.getDate(now))
+	today := s.getDate(now).ServiceStart(s.network.Location)
 	if period.endDay != 0 {
 		end = today.AddDate(0, 0, period.endDay).Add(serviceBreakTime)
 	}

@@ -77,9 +77,3 @@ func (s *server) serveTimetable(c *fiber.Ctx) error {
 func (s *server) getDate(instant time.Time) gtfs.Date {
 	return gtfs.NewDate(instant.In(s.network.Location).Date())
 }
-
-// getDayStart returns the instant from which the times of a service date count: 12 hours before local noon.
-func (s *server) getDayStart(date gtfs.Date) time.Time {
-	year, month, day := date.UTC().Date()
-	return time.Date(year, month, day, 12, 0, 0, 0, s.network.Location).Add(-12 * time.Hour)
-}

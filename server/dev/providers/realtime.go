@@ -39,7 +39,7 @@ func (s *server) buildTripUpdates(now time.Time) []*gtfsrt.FeedEntity {
 	var entities []*gtfsrt.FeedEntity
 	today := s.getDate(now)
 	for _, date := range []gtfs.Date{today - 1, today} {
-		elapsed := now.Sub(s.getDayStart(date))
+		elapsed := now.Sub(date.ServiceStart(s.network.Location))
 		latestStart, earliestEnd := int((elapsed + predictionHorizon).Seconds()), int((elapsed - retentionTime).Seconds())
 		for _, pattern := range s.network.ListPatterns() {
 			duration := pattern.Calls[len(pattern.Calls)-1].Arrival

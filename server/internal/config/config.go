@@ -4,6 +4,8 @@ package config
 import (
 	"cmp"
 	"errors"
+	"fmt"
+	"net/netip"
 	"net/url"
 
 	"bimmel/server/internal/geo"
@@ -90,6 +92,18 @@ func LoadDatabaseURL(getenv func(string) string) (string, error) {
 func IsHTTPURL(location string) bool {
 	parsed, err := url.Parse(location)
 	return err == nil && (parsed.Scheme == "http" || parsed.Scheme == "https")
+}
+
+// ParseNetwork parses an IP address or a CIDR range.
+func ParseNetwork(text string) (netip.Prefix, error) {
+	if address, err := netip.ParseAddr(text); err == nil {
+		return address.Prefix(address.BitLen())
+	}
+	prefix, err := netip.ParsePrefix(text)
+	if err != nil {
+		return netip.Prefix{}, fmt.Errorf("%q must be an IP address or a CIDR range", text)
+	}
+	return prefix, nil
 }
 
 func readDatabaseURL(env *environment) string {

@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"net"
 	"net/mail"
-	"net/netip"
 	"net/url"
 	"slices"
 	"strconv"
@@ -127,10 +126,8 @@ func (e *environment) readBounds(name string, defaultValue geo.Bounds) geo.Bound
 func (e *environment) readNetworks(name string) []string {
 	networks := strings.Fields(strings.ReplaceAll(e.getenv(name), ",", " "))
 	for _, network := range networks {
-		_, addressErr := netip.ParseAddr(network)
-		_, prefixErr := netip.ParsePrefix(network)
-		if addressErr != nil && prefixErr != nil {
-			e.addProblem("%s: %q must be an IP address or a CIDR range", name, network)
+		if _, err := ParseNetwork(network); err != nil {
+			e.addProblem("%s: %w", name, err)
 		}
 	}
 	return networks

@@ -7,6 +7,8 @@ import (
 	"slices"
 	"strconv"
 	"time"
+
+	"bimmel/server/internal/timetable"
 )
 
 // Merge joins the duplicates in drafts, which come from ConvertAlerts and VVOResponse.Convert, and assigns IDs.
@@ -15,7 +17,7 @@ func Merge(drafts []Disruption, defaultStart time.Time) []Disruption {
 	var merged []Disruption
 	indexesByText := map[string][]int{}
 	for _, draft := range drafts {
-		digest := sha256.Sum256([]byte(foldText(draft.Title) + "\n" + foldText(draft.Body)))
+		digest := sha256.Sum256([]byte(timetable.FoldText(draft.Title) + "\n" + timetable.FoldText(draft.Body)))
 		textID := hex.EncodeToString(digest[:8])
 		indexes := indexesByText[textID]
 		if match := slices.IndexFunc(indexes, func(index int) bool { return isDuplicate(merged[index], draft) }); match >= 0 {

@@ -90,13 +90,3 @@ func truncateText(text string, maxRunes int) string {
 	}
 	return text
 }
-
-// foldText keeps only letters and digits, in lower case, to compare texts across sources.
-func foldText(text string) string {
-	return strings.Map(func(r rune) rune {
-		if unicode.IsLetter(r) || unicode.IsDigit(r) {
-			return unicode.ToLower(r)
-		}
-		return -1
-	}, text)
-}

@@ -50,7 +50,7 @@ func newVVOLineMatcher(tt *timetable.Timetable) *vvoLineMatcher {
 			}
 		}
 		if line.Areas.Contains(timetable.AreaDresden) {
-			name := lineName{foldedName: foldText(line.ShortName), mode: line.Mode}
+			name := lineName{foldedName: timetable.FoldText(line.ShortName), mode: line.Mode}
 			if line.Mode.IsRail() {
 				name.mode = timetable.ModeRegionalRail
 			}
@@ -79,9 +79,9 @@ func (m *vvoLineMatcher) findLines(line VVOLine) []timetable.LineIndex {
 func (m *vvoLineMatcher) findLinesByName(line VVOLine) []timetable.LineIndex {
 	name, town, _ := strings.Cut(line.Name, "(")
 	mode := vvoModes[line.Mot]
-	lines := m.linesByName[lineName{foldedName: foldText(name), mode: mode}]
+	lines := m.linesByName[lineName{foldedName: timetable.FoldText(name), mode: mode}]
 	if town != "" {
-		lines = slices.DeleteFunc(slices.Clone(lines), func(index timetable.LineIndex) bool { return !m.callsInTown(index, foldText(town)) })
+		lines = slices.DeleteFunc(slices.Clone(lines), func(index timetable.LineIndex) bool { return !m.callsInTown(index, timetable.FoldText(town)) })
 	}
 	if len(lines) > 1 && mode == timetable.ModeBus {
 		return nil
@@ -92,7 +92,7 @@ func (m *vvoLineMatcher) findLinesByName(line VVOLine) []timetable.LineIndex {
 func (m *vvoLineMatcher) callsInTown(line timetable.LineIndex, foldedTown string) bool {
 	for _, pattern := range m.tt.Lines[line].Patterns {
 		for _, platform := range m.tt.Patterns[pattern].Platforms {
-			if strings.Contains(foldText(m.tt.StopOf(platform).FullName), foldedTown) {
+			if strings.Contains(timetable.FoldText(m.tt.StopOf(platform).FullName), foldedTown) {
 				return true
 			}
 		}

@@ -84,6 +84,5 @@ func (a *assembly) addDisruptions(now time.Time) {
 		drafts = append(drafts, disruption.ConvertAlerts(tt, a.inputs.message.DecodeAlerts())...)
 	}
 	// Midnight is the same on every server and for a whole day, so that undated messages do not appear to change.
-	year, month, day := now.In(tt.Location).Date()
-	a.snapshot.Disruptions = disruption.Merge(drafts, time.Date(year, month, day, 0, 0, 0, 0, tt.Location))
+	a.snapshot.Disruptions = disruption.Merge(drafts, tt.DateOf(now).Midnight(tt.Location))
 }

@@ -29,6 +29,19 @@ func (d Date) UTC() time.Time {
 	return time.Unix(int64(d)*secondsPerDay, 0).UTC()
 }
 
+// Midnight returns the start of the calendar day d in location.
+func (d Date) Midnight(location *time.Location) time.Time {
+	year, month, day := d.UTC().Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, location)
+}
+
+// ServiceStart returns the instant that the stop times of d count from: noon in location minus 12 hours.
+// It differs from Midnight on the days of a clock change.
+func (d Date) ServiceStart(location *time.Location) time.Time {
+	year, month, day := d.UTC().Date()
+	return time.Date(year, month, day, 12, 0, 0, 0, location).Add(-12 * time.Hour)
+}
+
 // String formats d as YYYY-MM-DD.
 func (d Date) String() string {
 	return d.UTC().Format(time.DateOnly)

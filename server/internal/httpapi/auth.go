@@ -97,10 +97,3 @@ func (s *Server) authenticateClient(ctx context.Context) (account.Identity, erro
 func encodeSession(tokens account.Tokens) api.Session {
 	return api.Session{AccountID: tokens.AccountID.String(), Email: tokens.Email, AccessToken: tokens.AccessToken, RefreshToken: tokens.RefreshToken}
 }
-
-func getValueOrZero[T any](pointer *T) (value T) {
-	if pointer != nil {
-		value = *pointer
-	}
-	return value
-}

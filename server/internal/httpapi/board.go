@@ -68,17 +68,3 @@ func encodeDepartures(snapshot *feed.Snapshot, overlay *realtime.Overlay, query 
 	}
 	return departures
 }
-
-func encodeLifts(snapshot *feed.Snapshot, stop timetable.StopIndex, now time.Time) []api.LiftStatus {
-	lifts := []api.LiftStatus{}
-	for _, lift := range snapshot.Accessibility.Lifts(stop, now) {
-		lifts = append(lifts, api.LiftStatus{
-			StationID:   snapshot.Timetable.Stops[stop].ID,
-			LiftID:      lift.ID,
-			Description: lift.Description,
-			State:       api.LiftState(lift.State),
-			CheckedAt:   lift.CheckedAt.In(snapshot.Timetable.Location),
-		})
-	}
-	return lifts
-}

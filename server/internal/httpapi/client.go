@@ -7,6 +7,8 @@ import (
 	"slices"
 	"strings"
 
+	"bimmel/server/internal/config"
+
 	"github.com/gofiber/fiber/v2"
 )
 
@@ -41,12 +43,9 @@ type trustedProxies []netip.Prefix
 func parseTrustedProxies(entries []string) (trustedProxies, error) {
 	var proxies trustedProxies
 	for _, entry := range entries {
-		prefix, err := netip.ParsePrefix(entry)
-		if address, addressErr := netip.ParseAddr(entry); addressErr == nil {
-			prefix, err = address.Prefix(address.BitLen())
-		}
+		prefix, err := config.ParseNetwork(entry)
 		if err != nil {
-			return nil, fmt.Errorf("trusted proxy %q is neither an IP address nor a CIDR range", entry)
+			return nil, fmt.Errorf("trusted proxy %w", err)
 		}
 		proxies = append(proxies, prefix)
 	}

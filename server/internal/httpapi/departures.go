@@ -47,7 +47,7 @@ func (s *Server) GetDepartures(_ context.Context, request api.GetDeparturesReque
 	}
 	return api.GetDepartures200JSONResponse(encodeBoard(snapshot, now, departure.Query{
 		Stop:       stop,
-		IsArrivals: params.Type != nil && *params.Type == api.BoardTypeArrivals,
+		IsArrivals: getValueOrZero(params.Type) == api.BoardTypeArrivals,
 		From:       from,
 		Until:      from.Add(boardWindow),
 		Lines:      findLines(snapshot.Timetable, params.LineIds),

@@ -56,11 +56,3 @@ func encodeDisruption(tt *timetable.Timetable, item disruption.Disruption, area 
 	encoded.ValidFrom, encoded.ValidTo = encoded.Periods[0].ValidFrom, encoded.Periods[0].ValidTo
 	return encoded
 }
-
-// encodeOptionalTime returns nil for the zero Time.
-func encodeOptionalTime(instant time.Time, location *time.Location) *time.Time {
-	if instant.IsZero() {
-		return nil
-	}
-	return new(instant.In(location))
-}

@@ -4,6 +4,7 @@ import (
 	"math"
 	"slices"
 	"strings"
+	"time"
 
 	"bimmel/server/api"
 	"bimmel/server/internal/feed"
@@ -118,4 +119,12 @@ func omitLocalTown(tt *timetable.Timetable, run *realtime.Run, position int, nam
 // roundCoordinate keeps six decimal places, about 10 cm.
 func roundCoordinate(degrees float64) float64 {
 	return math.Round(degrees*1e6) / 1e6
+}
+
+// encodeOptionalTime returns nil for the zero Time.
+func encodeOptionalTime(instant time.Time, location *time.Location) *time.Time {
+	if instant.IsZero() {
+		return nil
+	}
+	return new(instant.In(location))
 }

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"slices"
+	"time"
 
 	"golang.org/x/text/collate"
 	"golang.org/x/text/language"
@@ -49,4 +50,18 @@ func encodePlatformAccess(snapshot *feed.Snapshot, stop timetable.StopIndex) []a
 		}
 	}
 	return encoded
+}
+
+func encodeLifts(snapshot *feed.Snapshot, stop timetable.StopIndex, now time.Time) []api.LiftStatus {
+	lifts := []api.LiftStatus{}
+	for _, lift := range snapshot.Accessibility.Lifts(stop, now) {
+		lifts = append(lifts, api.LiftStatus{
+			StationID:   snapshot.Timetable.Stops[stop].ID,
+			LiftID:      lift.ID,
+			Description: lift.Description,
+			State:       api.LiftState(lift.State),
+			CheckedAt:   lift.CheckedAt.In(snapshot.Timetable.Location),
+		})
+	}
+	return lifts
 }

@@ -143,7 +143,7 @@ func parseSubscription(message []byte) (liveSubscription, error) {
 	if err != nil {
 		return liveSubscription{}, err
 	}
-	subscription := liveSubscription{area: area, hasDisruptions: request.Disruptions != nil && *request.Disruptions}
+	subscription := liveSubscription{area: area, hasDisruptions: getValueOrZero(request.Disruptions)}
 	if filter := request.Vehicles; filter != nil {
 		bounds := fmt.Sprintf("%g,%g,%g,%g", filter.Bounds.West, filter.Bounds.South, filter.Bounds.East, filter.Bounds.North)
 		viewport, err := parseViewport(request.AreaID, bounds, filter.Modes)

@@ -3,11 +3,9 @@ package httpapi
 import (
 	"context"
 	"net/http"
-	"time"
 
 	"bimmel/server/api"
 	"bimmel/server/internal/departure"
-	"bimmel/server/internal/timetable"
 )
 
 const offlinePackDays = 7
@@ -28,7 +26,7 @@ func (s *Server) GetOfflinePack(_ context.Context, request api.GetOfflinePackReq
 		return nil, newError(http.StatusServiceUnavailable, "timetable_expired", "the timetable ended on %s", tt.LastDate)
 	}
 	lastDate := min(today+offlinePackDays-1, tt.LastDate)
-	query := departure.Query{Stop: stop, From: computeMidnight(today, tt.Location), Until: computeMidnight(lastDate+1, tt.Location)}
+	query := departure.Query{Stop: stop, From: today.Midnight(tt.Location), Until: (lastDate + 1).Midnight(tt.Location)}
 	return api.GetOfflinePack200JSONResponse{
 		Stop:       encodeStop(snapshot, stop),
 		Lines:      encodeStopLines(tt, nil, stop),
@@ -36,9 +34,4 @@ func (s *Server) GetOfflinePack(_ context.Context, request api.GetOfflinePackReq
 		ValidTo:    lastDate.String(),
 		Departures: encodeDepartures(snapshot, nil, query),
 	}, nil
-}
-
-func computeMidnight(date timetable.Date, location *time.Location) time.Time {
-	year, month, day := date.UTC().Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, location)
 }

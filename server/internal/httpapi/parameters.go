@@ -81,3 +81,10 @@ func findRun(snapshot *feed.Snapshot, now time.Time, tripID, serviceDate string)
 	}
 	return run, nil
 }
+
+func getValueOrZero[T any](pointer *T) (value T) {
+	if pointer != nil {
+		value = *pointer
+	}
+	return value
+}

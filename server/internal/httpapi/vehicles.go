@@ -64,10 +64,7 @@ func parseViewport(areaID api.AreaID, bounds string, modes *[]api.Mode) (viewpor
 	if viewport.Bounds, err = geo.ParseBounds(bounds); err != nil {
 		return vehicle.Viewport{}, newParameterError("bounds", bounds, "must be west,south,east,north in degrees, with west < east and south < north")
 	}
-	if modes == nil {
-		return viewport, nil
-	}
-	for _, mode := range *modes {
+	for _, mode := range getValueOrZero(modes) {
 		if !mode.Valid() {
 			return vehicle.Viewport{}, newParameterError("modes", mode, "is not a known mode")
 		}

@@ -96,7 +96,8 @@ func (b *builder) buildCalendar() {
 		if day >= 7 && slices.Equal(services, t.calendar[day-7].services) {
 			services = t.calendar[day-7].services
 		}
-		t.calendar[day] = serviceDay{start: computeDayStart(t.FirstDate+Date(day), t.Location), services: services}
+		date := t.FirstDate + Date(day)
+		t.calendar[day] = serviceDay{start: date.ServiceStart(t.Location).Unix(), services: services}
 	}
 }
 

@@ -87,7 +87,7 @@ func (b *builder) groupRoutes() []*routeGroup {
 	for _, route := range routes {
 		mode, name := classifyRoute(&b.feed.Routes[route])
 		group := &routeGroup{mode: mode, name: name, routes: []int32{route}, stops: stopsByRoute[route]}
-		key := string(mode) + " " + toSlug(name)
+		key := string(mode) + " " + FoldText(name)
 		var separate []*routeGroup
 		for _, other := range groupsByName[key] {
 			if !group.sharesStop(other) {
@@ -127,7 +127,7 @@ func (b *builder) computeLineID(group *routeGroup) string {
 		}
 	}
 	kind := strings.ReplaceAll(strings.TrimSuffix(string(group.mode), "_rail"), "_", "-")
-	parts := []string{kind, findMostFrequent(localityCounts), toSlug(group.name)}
+	parts := []string{kind, findMostFrequent(localityCounts), FoldText(group.name)}
 	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), "-")
 }
 
@@ -145,6 +145,6 @@ func findLocality(stop *Stop, mode Mode) string {
 	default:
 		key := findDistrictKey(stop.ID)
 		town, _, _ := strings.Cut(stop.Town, "(")
-		return cmp.Or(districts[key].name, key, toSlug(town), area)
+		return cmp.Or(districts[key].name, key, FoldText(town), area)
 	}
 }

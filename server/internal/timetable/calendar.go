@@ -39,11 +39,10 @@ func (t *Timetable) RunsOn(trip TripIndex, date Date) bool {
 	return t.ServicesOn(date).Contains(t.Trips[trip].Service)
 }
 
-// DayStart returns the Unix time that the stop times of date count from: noon minus 12 hours.
-// It differs from midnight on the days of a clock change.
+// DayStart returns the Unix time that the stop times of date count from.
 func (t *Timetable) DayStart(date Date) int64 {
 	if date < t.FirstDate || date > t.LastDate {
-		return computeDayStart(date, t.Location)
+		return date.ServiceStart(t.Location).Unix()
 	}
 	return t.calendar[date-t.FirstDate].start
 }
@@ -70,9 +69,4 @@ func (t *Timetable) DatesBetween(from, to time.Time) (first, last Date) {
 		last--
 	}
 	return first, last
-}
-
-func computeDayStart(date Date, location *time.Location) int64 {
-	year, month, day := date.UTC().Date()
-	return time.Date(year, month, day, 12, 0, 0, 0, location).Add(-12 * time.Hour).Unix()
 }

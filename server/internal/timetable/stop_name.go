@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"regexp"
 	"strings"
-	"unicode"
 )
 
 // minStopsPerTown is how many stop names must start with the same words for those to count as a town.
@@ -24,7 +23,6 @@ var (
 	townAbbreviations = map[string]string{"DD": "Dresden", "Dipp.": "Dippoldiswalde", "FTL": "Freital", "KM": "Kamenz", "PIR": "Pirna"}
 
 	platformPrefix = regexp.MustCompile(`(?i)^(?:gleis|gl\.?|bahnsteig|bstg\.?|steig) ?(\d)`)
-	slugLetters    = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "ß", "ss")
 	abbreviations  = strings.NewReplacer("hauptbahnhof", "hbf", "bahnhof", "bf", "strasse", "str")
 )
 
@@ -69,17 +67,7 @@ func normalizePlatformCode(code string) string {
 	return platformPrefix.ReplaceAllString(code, "$1")
 }
 
-// toSlug keeps the letters and digits of text, in lower case and without umlauts.
-func toSlug(text string) string {
-	return strings.Map(func(c rune) rune {
-		if unicode.IsLetter(c) || unicode.IsDigit(c) {
-			return c
-		}
-		return -1
-	}, slugLetters.Replace(strings.ToLower(text)))
-}
-
 // computeNameKey is equal for spellings such as "Dresden Hbf" and "Dresden, Hauptbahnhof".
 func computeNameKey(name string) string {
-	return abbreviations.Replace(toSlug(name))
+	return abbreviations.Replace(FoldText(name))
 }

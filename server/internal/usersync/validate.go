@@ -41,7 +41,7 @@ func (f Favourite) validate() error {
 	if f.StopID == "" {
 		return errors.New("stopId is empty")
 	}
-	if !geo.World.Contains(geo.Point{Lat: f.Lat, Lon: f.Lon}) {
+	if !(geo.Point{Lat: f.Lat, Lon: f.Lon}).IsValid() {
 		return fmt.Errorf("lat %g and lon %g are not a position", f.Lat, f.Lon)
 	}
 	if len(f.LineFilter) > maxLineFilterCount {
