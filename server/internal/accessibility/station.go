@@ -136,15 +136,15 @@ func indexStopsByEVA(tt *timetable.Timetable) map[int][]timetable.StopIndex {
 func findNearbyStop(tt *timetable.Timetable, station Station) (nearest timetable.StopIndex, found bool) {
 	nearestMeters := math.Inf(1)
 	for platform, meters := range tt.FindPlatformsWithin(station.Position, maxStationMeters) {
-		if tt.Platforms[platform].IsRail && meters < nearestMeters && shareWord(station.Name, tt.StopOf(platform).FullName) {
+		if tt.Platforms[platform].IsRail && meters < nearestMeters && sharesWord(station.Name, tt.StopOf(platform).FullName) {
 			nearest, nearestMeters, found = tt.Platforms[platform].Stop, meters, true
 		}
 	}
 	return nearest, found
 }
 
-// shareWord reports whether b contains a word of a that has at least three letters, ignoring case.
-func shareWord(a, b string) bool {
+// sharesWord reports whether b contains a word of a that has at least three letters, ignoring case.
+func sharesWord(a, b string) bool {
 	for word := range strings.FieldsFuncSeq(strings.ToLower(a), func(r rune) bool { return !unicode.IsLetter(r) }) {
 		if len(word) >= 3 && strings.Contains(strings.ToLower(b), word) {
 			return true

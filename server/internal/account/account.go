@@ -52,7 +52,7 @@ func (s *Service) SetPassword(ctx context.Context, identity Identity, change Pas
 	} else if s.now().Sub(identity.signedInAt) > recentSignInDuration {
 		return ErrCurrentPasswordRequired
 	}
-	passwordHash, err := s.passwords.hash(ctx, change.NewPassword)
+	passwordHash, err := s.passwords.hashPassword(ctx, change.NewPassword)
 	if err != nil {
 		return err
 	}
@@ -102,7 +102,7 @@ func (s *Service) verifyPassword(ctx context.Context, email, password, clientKey
 	if err != nil {
 		return account{}, err
 	}
-	if err := s.passwords.verify(ctx, owner.PasswordHash, password); err != nil {
+	if err := s.passwords.verifyPassword(ctx, owner.PasswordHash, password); err != nil {
 		return account{}, err
 	}
 	return owner, s.resetEmailCounter(db, passwordLimit, email)

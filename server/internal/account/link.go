@@ -56,7 +56,7 @@ func (s *Service) SendLink(ctx context.Context, request LinkRequest) error {
 		return err
 	}
 	if request.Purpose == PurposeSignUp {
-		if link.PasswordHash, err = s.passwords.hash(ctx, request.Password); err != nil {
+		if link.PasswordHash, err = s.passwords.hashPassword(ctx, request.Password); err != nil {
 			return err
 		}
 	}

@@ -31,7 +31,7 @@ func newPasswordHasher(cost int) *passwordHasher {
 	}
 }
 
-func (h *passwordHasher) hash(ctx context.Context, password string) ([]byte, error) {
+func (h *passwordHasher) hashPassword(ctx context.Context, password string) ([]byte, error) {
 	if err := h.workers.Acquire(ctx, 1); err != nil {
 		return nil, fmt.Errorf("wait for a bcrypt worker: %w", err)
 	}
@@ -39,10 +39,10 @@ func (h *passwordHasher) hash(ctx context.Context, password string) ([]byte, err
 	return bcrypt.GenerateFromPassword([]byte(password), h.cost)
 }
 
-// verify takes as long without a hash as with one, so its duration does not reveal whether an account exists.
-func (h *passwordHasher) verify(ctx context.Context, hash []byte, password string) error {
+// verifyPassword takes as long without a hash as with one, so its duration does not reveal whether an account exists.
+func (h *passwordHasher) verifyPassword(ctx context.Context, hash []byte, password string) error {
 	if len(hash) == 0 {
-		_, err := h.hash(ctx, password)
+		_, err := h.hashPassword(ctx, password)
 		return cmp.Or(err, ErrInvalidCredentials)
 	}
 	if err := h.workers.Acquire(ctx, 1); err != nil {

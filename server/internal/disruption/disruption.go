@@ -19,7 +19,7 @@ const (
 	SeveritySevere  Severity = "severe"
 )
 
-func (s Severity) rank() int {
+func (s Severity) getRank() int {
 	return slices.Index([]Severity{SeverityInfo, SeverityWarning, SeveritySevere}, s)
 }
 
@@ -63,7 +63,7 @@ func SelectCurrent(disruptions []Disruption, area timetable.Area, now time.Time)
 		}
 	}
 	slices.SortFunc(inForce, func(a, b Disruption) int {
-		return cmp.Or(b.Severity.rank()-a.Severity.rank(), b.Periods[0].Start.Compare(a.Periods[0].Start), cmp.Compare(a.ID, b.ID))
+		return cmp.Or(b.Severity.getRank()-a.Severity.getRank(), b.Periods[0].Start.Compare(a.Periods[0].Start), cmp.Compare(a.ID, b.ID))
 	})
 	slices.SortFunc(upcoming, func(a, b Disruption) int {
 		return cmp.Or(a.Periods[0].Start.Compare(b.Periods[0].Start), cmp.Compare(a.ID, b.ID))

@@ -21,11 +21,11 @@ func Merge(drafts []Disruption, defaultStart time.Time) []Disruption {
 		textID := hex.EncodeToString(digest[:8])
 		indexes := indexesByText[textID]
 		if match := slices.IndexFunc(indexes, func(index int) bool { return isDuplicate(merged[index], draft) }); match >= 0 {
-			merged[indexes[match]].absorb(draft)
+			merged[indexes[match]].mergeFrom(draft)
 			continue
 		}
 		first := Disruption{ID: textID + "-" + strconv.Itoa(len(indexes)+1), Title: draft.Title, Body: draft.Body}
-		first.absorb(draft)
+		first.mergeFrom(draft)
 		indexesByText[textID] = append(indexes, len(merged))
 		merged = append(merged, first)
 	}
@@ -43,8 +43,8 @@ func isDuplicate(existing, draft Disruption) bool {
 	return hasSamePeriods || (slices.Equal(existing.Lines, buildUnion(draft.Lines)) && slices.Equal(existing.Stops, buildUnion(draft.Stops)))
 }
 
-func (d *Disruption) absorb(draft Disruption) {
-	if draft.Severity.rank() > d.Severity.rank() {
+func (d *Disruption) mergeFrom(draft Disruption) {
+	if draft.Severity.getRank() > d.Severity.getRank() {
 		d.Severity = draft.Severity
 	}
 	if !slices.EqualFunc(d.Periods, draft.Periods, Period.isEqual) {

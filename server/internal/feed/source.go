@@ -36,8 +36,8 @@ type source struct {
 	interval time.Duration
 	// firstRetryDelay doubles with each further failure. Zero means no retry before the next interval.
 	firstRetryDelay time.Duration
-	// describe adds the source's own details to its status.
-	describe func(status *Status, current assembly, now time.Time)
+	// describeStatus adds the source's own details to its status.
+	describeStatus func(status *Status, current assembly, now time.Time)
 
 	// loading is held while the loader runs.
 	loading sync.Mutex

@@ -44,19 +44,19 @@ func newTimetableSource(loader *timetableLoader, interval time.Duration) *source
 		loader:          loader,
 		interval:        cmp.Or(interval, 6*time.Hour),
 		firstRetryDelay: 5 * time.Second,
-		describe:        loader.describe,
+		describeStatus:  loader.describeStatus,
 	}
 }
 
 func newRealtimeSource(shared *dependencies, settings config.Feeds, interval time.Duration) *source {
 	from := &endpoint{location: settings.RealtimeURL, maxBytes: maxRealtimeBytes, timeout: realtimeTimeout}
 	return &source{
-		dependencies: shared,
-		name:         SourceRealtime,
-		endpoint:     from,
-		loader:       newRealtimeLoader(shared, from),
-		interval:     cmp.Or(interval, time.Minute),
-		describe:     describeRealtime,
+		dependencies:   shared,
+		name:           SourceRealtime,
+		endpoint:       from,
+		loader:         newRealtimeLoader(shared, from),
+		interval:       cmp.Or(interval, time.Minute),
+		describeStatus: describeRealtime,
 	}
 }
 
@@ -135,7 +135,7 @@ func newDocumentSource[T any](loader *document[T], interval time.Duration, count
 		loader:          loader,
 		interval:        interval,
 		firstRetryDelay: time.Minute,
-		describe: func(status *Status, current assembly, now time.Time) {
+		describeStatus: func(status *Status, current assembly, now time.Time) {
 			status.DataTime = status.LastSuccessAt
 			if !status.DataTime.IsZero() {
 				status.MatchRate = computeRate(countMatches(current))

@@ -59,7 +59,7 @@ func (s *source) buildStatus(current assembly, now time.Time) Status {
 		status.State = StateLoading
 	}
 	if current.snapshot != nil {
-		s.describe(&status, current, now)
+		s.describeStatus(&status, current, now)
 	}
 	return status
 }
@@ -77,7 +77,7 @@ func describeError(err error) string {
 	return err.Error()
 }
 
-func (l *timetableLoader) describe(status *Status, current assembly, now time.Time) {
+func (l *timetableLoader) describeStatus(status *Status, current assembly, now time.Time) {
 	status.DataTime = current.inputs.timetableFetchedAt
 	if warning := describeValidity(current.inputs.timetable, now); warning != "" {
 		status.Warnings = append(status.Warnings, warning)

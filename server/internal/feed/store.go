@@ -1,7 +1,6 @@
 package feed
 
 import (
-	"context"
 	"sync/atomic"
 )
 
@@ -31,21 +30,6 @@ func (s *Store) Load() *Snapshot {
 func (s *Store) Watch() (*Snapshot, <-chan struct{}) {
 	current := s.current.Load()
 	return current.snapshot, current.replaced
-}
-
-// Wait returns the active snapshot as soon as there is one.
-func (s *Store) Wait(ctx context.Context) (*Snapshot, error) {
-	for {
-		snapshot, replaced := s.Watch()
-		if snapshot != nil {
-			return snapshot, nil
-		}
-		select {
-		case <-replaced:
-		case <-ctx.Done():
-			return nil, ctx.Err()
-		}
-	}
 }
 
 // Publish makes snapshot the active one.

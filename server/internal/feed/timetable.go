@@ -57,7 +57,7 @@ func (l *timetableLoader) restore() (cacheMetadata, error) {
 	if err := l.restoreActive(); err != nil {
 		return cacheMetadata{}, err
 	}
-	if err := l.reconsiderHeld(); err != nil && !errors.Is(err, fs.ErrNotExist) {
+	if err := l.recheckHeld(); err != nil && !errors.Is(err, fs.ErrNotExist) {
 		l.logger.Warn("ignored the cache", "source", heldCacheName, "error", err)
 	}
 	return metadata, nil
@@ -175,10 +175,10 @@ func (l *timetableLoader) releaseHeldIfDue() error {
 	}
 	// If the file is unreadable, the next refresh downloads the timetable again.
 	l.hasHeldFile = false
-	return l.reconsiderHeld()
+	return l.recheckHeld()
 }
 
-func (l *timetableLoader) reconsiderHeld() error {
+func (l *timetableLoader) recheckHeld() error {
 	held, err := l.readCache(heldCacheName)
 	if err != nil {
 		return err

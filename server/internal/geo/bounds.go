@@ -36,8 +36,8 @@ func ParseBounds(text string) (Bounds, error) {
 	return Bounds{West: edges[0], South: edges[1], East: edges[2], North: edges[3]}, nil
 }
 
-// BoundsAround returns a rectangle that contains the circle of radiusMeters around center.
-func BoundsAround(center Point, radiusMeters float64) Bounds {
+// computeBoundsAround returns a rectangle that contains the circle of radiusMeters around center.
+func computeBoundsAround(center Point, radiusMeters float64) Bounds {
 	latSpan := radiusMeters / MetersPerDegree
 	lonSpan := latSpan / math.Cos(min(math.Abs(center.Lat)+latSpan, 89.99)*radiansPerDegree)
 	return Bounds{

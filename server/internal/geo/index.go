@@ -35,7 +35,7 @@ func NewIndex(points []Point) *Index {
 // The order is deterministic, but not by distance.
 func (x *Index) FindWithin(center Point, radiusMeters float64) iter.Seq2[int, float64] {
 	return func(yield func(int, float64) bool) {
-		bounds := BoundsAround(center, radiusMeters)
+		bounds := computeBoundsAround(center, radiusMeters)
 		for band := computeBand(bounds.South); band <= computeBand(bounds.North); band++ {
 			first, _ := slices.BinarySearchFunc(x.entries, indexEntry{band: band, point: Point{Lon: bounds.West}}, compareEntries)
 			for _, entry := range x.entries[first:] {

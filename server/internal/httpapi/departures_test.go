@@ -153,8 +153,8 @@ func TestDuplicateTripIsOneRowWithDelayOfEitherID(t *testing.T) {
 	now := timetabletest.ParseTime(t, "2027-01-11 08:00")
 	tt := newPostplatzBuilder().
 		AddRoute(timetabletest.Route{ID: "other", Name: "2", Agency: "Other"}).
-		AddTrip(timetabletest.Trip{ID: "twin", Route: "other", Calls: "de:14612:37:2:5_G 08:10, Radebeul 08:30"}).Build(t)
-	for _, tripID := range []string{"t2", "twin"} {
+		AddTrip(timetabletest.Trip{ID: "duplicate", Route: "other", Calls: "de:14612:37:2:5_G 08:10, Radebeul 08:30"}).Build(t)
+	for _, tripID := range []string{"t2", "duplicate"} {
 		snapshot := feed.NewSnapshot(tt)
 		snapshot.Overlay = realtimetest.BuildOverlay(t, tt, now, realtimetest.Trip{ID: tripID, Stops: []realtimetest.Stop{{Sequence: 1, Delay: 60}}})
 

@@ -112,14 +112,6 @@ func (o *Overlay) Updates() []TripUpdate {
 	return o.updates
 }
 
-// PatternUpdates returns the updates of the trips of pattern, ordered by trip and date.
-func (o *Overlay) PatternUpdates(pattern *timetable.Pattern) []TripUpdate {
-	if o == nil {
-		return nil
-	}
-	return o.updates[o.offsets[pattern.FirstTrip]:o.offsets[int32(pattern.FirstTrip)+pattern.TripCount]]
-}
-
 // Delays bounds the delays of all scheduled trips.
 func (o *Overlay) Delays() DelayRange {
 	if o == nil {

@@ -29,30 +29,30 @@ func newPrediction(delay int64) prediction {
 // updates is parallel to s.platforms.
 func (s *schedule) predictStops(updates []*stopTimeUpdate, tripDelay *int32) []StopUpdate {
 	stops := make([]StopUpdate, len(updates))
-	var carried prediction
+	var propagated prediction
 	if tripDelay != nil {
-		carried = newPrediction(int64(*tripDelay))
+		propagated = newPrediction(int64(*tripDelay))
 	}
 	for position, update := range updates {
-		arrival, departure := s.predictStop(position, update, carried)
+		arrival, departure := s.predictStop(position, update, propagated)
 		stop := StopUpdate{ArrivalDelay: arrival.delay, DepartureDelay: departure.delay, IsPredicted: departure.isKnown}
 		stop.IsSkipped = isSkipped(update)
 		if update != nil && !stop.IsSkipped {
 			stop.NewPlatform, stop.HasNewPlatform = s.findNewPlatform(position, update)
 		}
-		stops[position], carried = stop, departure
+		stops[position], propagated = stop, departure
 	}
 	s.clampInferredTimes(stops, updates)
 	s.enforceIncreasingTimes(stops)
 	return stops
 }
 
-func (s *schedule) predictStop(position int, update *stopTimeUpdate, carried prediction) (arrival, departure prediction) {
+func (s *schedule) predictStop(position int, update *stopTimeUpdate, propagated prediction) (arrival, departure prediction) {
 	if update.GetScheduleRelationship() == gtfsrt.TripUpdate_StopTimeUpdate_NO_DATA {
 		return prediction{}, prediction{}
 	}
 	if isSkipped(update) || (!hasValue(update.GetArrival()) && !hasValue(update.GetDeparture())) {
-		return carried, carried
+		return propagated, propagated
 	}
 	arrival = s.convertEvent(update.GetArrival(), s.stopTimes[position].Arrival)
 	departure = s.convertEvent(update.GetDeparture(), s.stopTimes[position].Departure)
@@ -61,8 +61,8 @@ func (s *schedule) predictStop(position int, update *stopTimeUpdate, carried pre
 		return arrival, arrival
 	case arrival.isKnown:
 		return arrival, departure
-	case carried.isKnown:
-		return carried, departure
+	case propagated.isKnown:
+		return propagated, departure
 	default:
 		return departure, departure
 	}

@@ -51,7 +51,6 @@ func (b *builder) buildLines() {
 	for i, line := range lines {
 		for _, routeIndex := range routesByLine[line.ID] {
 			route := &b.feed.Routes[routeIndex]
-			line.LongName, line.Agency = cmp.Or(line.LongName, route.LongName), cmp.Or(line.Agency, route.Agency)
 			line.Color = cmp.Or(line.Color, route.Color)
 			line.RouteIDs = append(line.RouteIDs, route.ID)
 			if !slices.Contains(line.AgencyIDs, route.AgencyID) {

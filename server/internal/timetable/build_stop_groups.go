@@ -15,7 +15,7 @@ const maxNameMatchMeters = 250
 // distance. The ID is empty for a placeholder row.
 func assignStopIDs(rows []gtfs.Stop) []string {
 	stopIDs := make([]string, len(rows))
-	// A platform without a parent follows a twin or a sibling that has one.
+	// A platform without a parent follows a duplicate or a sibling that has one.
 	inherited := map[string]string{}
 	for i, row := range rows {
 		if row.ParentID != "" && !row.IsStation {
@@ -41,7 +41,7 @@ func assignStopIDs(rows []gtfs.Stop) []string {
 }
 
 func toStopID(feedID string) string {
-	return cmp.Or(findNationalStopID(feedID), trimTwinSuffix(feedID))
+	return cmp.Or(findNationalStopID(feedID), trimDuplicateSuffix(feedID))
 }
 
 // assignStopIDsByName fills the empty stopIDs. A platform joins a nearby stop of the same name, or else starts
@@ -79,7 +79,7 @@ func assignStopIDsByName(rows []gtfs.Stop, stopIDs []string) {
 	propagateFrom(assigned)
 	for _, i := range unassigned {
 		if stopIDs[i] == "" {
-			stopIDs[i] = trimTwinSuffix(rows[i].ID)
+			stopIDs[i] = trimDuplicateSuffix(rows[i].ID)
 			propagateFrom([]int{i})
 		}
 	}

@@ -83,16 +83,16 @@ func (b *builder) addStop(id string, group, served []int) {
 	t.Stops = append(t.Stops, stop)
 }
 
-// addPlatform creates the platform of a row of feed.Stops, or completes that of its twin.
+// addPlatform creates the platform of a row of feed.Stops, or completes that of its duplicate.
 func (b *builder) addPlatform(rowIndex int, stopIndex StopIndex, stop *Stop) {
 	t, row := b.timetable, &b.feed.Stops[rowIndex]
-	id := trimTwinSuffix(row.ID)
+	id := trimDuplicateSuffix(row.ID)
 	index, exists := t.platformsByID[id]
 	if !exists {
 		index = PlatformIndex(len(t.Platforms))
 	}
 	if !exists || t.Platforms[index].Stop != stopIndex {
-		// A twin under another parent stays a platform of that stop.
+		// A duplicate under another parent stays a platform of that stop.
 		if exists {
 			id, index = row.ID, PlatformIndex(len(t.Platforms))
 		}

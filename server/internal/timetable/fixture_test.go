@@ -35,7 +35,7 @@ func findStop(t *testing.T, tt *timetable.Timetable, id string) *timetable.Stop 
 
 func findLine(t *testing.T, tt *timetable.Timetable, tripID string) *timetable.Line {
 	t.Helper()
-	return tt.LineOf(timetabletest.FindTrip(t, tt, tripID))
+	return &tt.Lines[tt.PatternOf(timetabletest.FindTrip(t, tt, tripID)).Line]
 }
 
 func buildFiles(t *testing.T, files map[string]string) *timetable.Timetable {

@@ -26,11 +26,9 @@ type Line struct {
 	// ID is derived from mode, name and locality, so it stays the same across feed releases.
 	ID        string
 	ShortName string
-	LongName  string
 	Mode      Mode
 	// Color has the form "#RRGGBB" and is never empty.
-	Color  string
-	Agency string
+	Color string
 	// Areas holds the areas of the line's stops.
 	Areas    AreaSet
 	Patterns []PatternIndex

@@ -8,8 +8,8 @@ import (
 // nationalID matches the station part of country:district:station[:area[:platform]].
 var nationalID = regexp.MustCompile(`^[a-z]{2}:\d+:[^:]+`)
 
-// trimTwinSuffix removes the "_G" suffixes with which the national feed repeats a stop.
-func trimTwinSuffix(id string) string {
+// trimDuplicateSuffix removes the "_G" suffixes with which the national feed repeats a stop.
+func trimDuplicateSuffix(id string) string {
 	for len(id) > len("_G") && strings.HasSuffix(id, "_G") {
 		id = strings.TrimSuffix(id, "_G")
 	}
@@ -18,7 +18,7 @@ func trimTwinSuffix(id string) string {
 
 // findNationalStopID returns "de:14612:37" for "de:14612:37:1:1", and "" if id is not a national ID.
 func findNationalStopID(id string) string {
-	return nationalID.FindString(trimTwinSuffix(id))
+	return nationalID.FindString(trimDuplicateSuffix(id))
 }
 
 // findDistrictKey returns "14612" for "de:14612:37:1:1", and "" if id is not a German national ID.

@@ -16,7 +16,7 @@ func TestPlatformsAreGroupedIntoOneStop(t *testing.T) {
 	}{
 		"by national ID": {stop{ID: "de:14612:37:1:1"}, stop{ID: "de:14612:37:2:3"}, "de:14612:37"},
 		"by parent":      {stop{ID: "1", Parent: "station"}, stop{ID: "2", Parent: "station"}, "station"},
-		"by twin parents": {
+		"by duplicate parents": {
 			stop{ID: "1", Parent: "de:14713:8010205"}, stop{ID: "2", Parent: "de:14713:8010205_G"}, "de:14713:8010205",
 		},
 		"by a sibling's parent": {stop{ID: "de:14612:16:1:1", Parent: "station"}, stop{ID: "de:14612:16:1:2"}, "station"},
@@ -46,7 +46,7 @@ func TestDistantPlatformsOfOneNameAreSeparateStops(t *testing.T) {
 	assert.NotEqual(t, findStop(t, tt, "a").ID, findStop(t, tt, "b").ID)
 }
 
-func TestTwinIDsAreOnePlatform(t *testing.T) {
+func TestDuplicateIDsAreOnePlatform(t *testing.T) {
 	tt := newStopBuilder(stop{ID: "de:14625:7501:0:7"}, stop{ID: "de:14625:7501:0:7_G_G"}).Build(t)
 
 	assert.Equal(t, timetabletest.FindPlatform(t, tt, "de:14625:7501:0:7"), timetabletest.FindPlatform(t, tt, "de:14625:7501:0:7_G_G"))

@@ -42,14 +42,6 @@ type TransferEnd struct {
 	Line     LineIndex
 }
 
-// FindMinTransfer is FindMinTransferBetween for two scheduled trips.
-func (t *Timetable) FindMinTransfer(fromTrip TripIndex, from PlatformIndex, toTrip TripIndex, to PlatformIndex) (int32, bool) {
-	return t.FindMinTransferBetween(
-		TransferEnd{Platform: from, Trip: fromTrip, Line: t.PatternOf(fromTrip).Line},
-		TransferEnd{Platform: to, Trip: toTrip, Line: t.PatternOf(toTrip).Line},
-	)
-}
-
 // FindMinTransferBetween returns the minimum time in seconds from the arrival to the departure. It returns
 // false if the transfer is forbidden or has no footpath.
 func (t *Timetable) FindMinTransferBetween(from, to TransferEnd) (int32, bool) {

@@ -24,10 +24,11 @@ func newInterchangeBuilder() *timetabletest.Builder {
 
 func findMinTransfer(t *testing.T, tt *timetable.Timetable, from, to string) int32 {
 	t.Helper()
-	seconds, _ := tt.FindMinTransfer(
-		timetabletest.FindTrip(t, tt, "from-"+from), timetabletest.FindPlatform(t, tt, from),
-		timetabletest.FindTrip(t, tt, "from-"+to), timetabletest.FindPlatform(t, tt, to),
-	)
+	findEnd := func(platformID string) timetable.TransferEnd {
+		trip := timetabletest.FindTrip(t, tt, "from-"+platformID)
+		return timetable.TransferEnd{Platform: timetabletest.FindPlatform(t, tt, platformID), Trip: trip, Line: tt.PatternOf(trip).Line}
+	}
+	seconds, _ := tt.FindMinTransferBetween(findEnd(from), findEnd(to))
 	return seconds
 }
 

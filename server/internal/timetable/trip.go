@@ -66,11 +66,6 @@ func (t *Timetable) PatternOf(trip TripIndex) *Pattern {
 	return &t.Patterns[t.Trips[trip].Pattern]
 }
 
-// LineOf returns the line of trip.
-func (t *Timetable) LineOf(trip TripIndex) *Line {
-	return &t.Lines[t.PatternOf(trip).Line]
-}
-
 // StopOf returns the stop that platform belongs to.
 func (t *Timetable) StopOf(platform PlatformIndex) *Stop {
 	return &t.Stops[t.Platforms[platform].Stop]
