@@ -158,9 +158,12 @@ func (im *importer) addStopTime(row *row, columns *stopTimeColumns) {
 		Stop:      im.stopIDs.add(row, columns.stopID),
 		Sequence:  uint32(row.getRequiredInt(columns.sequence, math.MaxInt32)),
 		Arrival:   row.getTime(columns.arrival),
-		Departure: row.getTime(columns.departure),
 		NoPickup:  row.getInt(columns.pickup, 3) == pickupNotAvailable,
 		NoDropOff: row.getInt(columns.dropOff, 3) == pickupNotAvailable,
+	}
+	stopTime.Departure = stopTime.Arrival
+	if row.getRaw(columns.departure) != row.getRaw(columns.arrival) {
+		stopTime.Departure = row.getTime(columns.departure)
 	}
 	trip.StopTimes = append(trip.StopTimes, stopTime)
 	row.retain(smallRowBytes)

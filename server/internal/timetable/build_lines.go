@@ -66,19 +66,7 @@ func (b *builder) buildLines() {
 
 // groupRoutes joins the routes of one line, which the national feed splits by operator and by type.
 func (b *builder) groupRoutes() []*routeGroup {
-	stopsByRoute := map[int32]map[StopIndex]bool{}
-	for i := range b.feed.Trips {
-		trip := &b.feed.Trips[i]
-		stops := stopsByRoute[trip.Route]
-		if stops == nil {
-			stops = map[StopIndex]bool{}
-			stopsByRoute[trip.Route] = stops
-		}
-		for _, stopTime := range trip.StopTimes {
-			stops[b.getStopIndex(stopTime)] = true
-		}
-	}
-
+	stopsByRoute := b.collectRouteStops()
 	groupsByName := map[string][]*routeGroup{}
 	routes := slices.SortedFunc(maps.Keys(stopsByRoute), func(first, second int32) int {
 		return cmp.Compare(b.feed.Routes[first].ID, b.feed.Routes[second].ID)
@@ -105,6 +93,25 @@ func (b *builder) groupRoutes() []*routeGroup {
 		groups = append(groups, groupsByName[key]...)
 	}
 	return groups
+}
+
+func (b *builder) collectRouteStops() map[int32]map[StopIndex]bool {
+	stopsByRoute := map[int32]map[StopIndex]bool{}
+	// lastRoutes is parallel to feed.Stops. Adjacent trips mostly have one route, so it saves most map writes.
+	lastRoutes := slices.Repeat([]int32{-1}, len(b.feed.Stops))
+	for i := range b.feed.Trips {
+		trip := &b.feed.Trips[i]
+		if stopsByRoute[trip.Route] == nil {
+			stopsByRoute[trip.Route] = map[StopIndex]bool{}
+		}
+		for _, stopTime := range trip.StopTimes {
+			if lastRoutes[stopTime.Stop] != trip.Route {
+				lastRoutes[stopTime.Stop] = trip.Route
+				stopsByRoute[trip.Route][b.getStopIndex(stopTime)] = true
+			}
+		}
+	}
+	return stopsByRoute
 }
 
 func (g *routeGroup) sharesStop(other *routeGroup) bool {
