@@ -64,7 +64,7 @@ func (a *archive) findFile(name string) *zip.File {
 
 func (a *archive) computeVersion(region geo.Bounds) string {
 	var summary strings.Builder
-	fmt.Fprintln(&summary, region)
+	fmt.Fprintln(&summary, cacheHeader, region)
 	for _, file := range a.reader.File {
 		fmt.Fprintln(&summary, file.Name, file.CRC32, file.UncompressedSize64)
 	}

@@ -10,7 +10,8 @@ import (
 	"github.com/klauspost/compress/gzip"
 )
 
-// cacheHeader carries the format version. Increase it whenever Feed or the import rules change.
+// cacheHeader carries the format version. Increase it whenever Feed or the rules of this package or of
+// timetable.Build change. It is part of Feed.Version, so clients then replace their stops and lines too.
 const cacheHeader = "bimmel-feed-cache 3\n"
 
 // tripBatchSize limits one gob message, which gob buffers whole when it encodes and decodes.

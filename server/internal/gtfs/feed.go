@@ -6,7 +6,7 @@ import "bimmel/server/internal/geo"
 // Feed is the part of a GTFS feed that serves a region. Its int32 references index its own slices.
 // A change to these types needs a new cacheHeader.
 type Feed struct {
-	// Version is a hash of the source files and Region.
+	// Version is a hash of the source files, Region and the format version.
 	Version  string
 	Region   geo.Bounds
 	Timezone string
