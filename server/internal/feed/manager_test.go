@@ -76,6 +76,12 @@ func TestLoadSnapshotFailsWithoutATimetable(t *testing.T) {
 	assert.EqualError(t, err, "refresh timetable: provider responded with status 503")
 }
 
+func TestFirstTimetableIsFollowedByRealtimeDataAtOnce(t *testing.T) {
+	manager := newFixture(t).startManager(Intervals{Realtime: time.Hour})
+
+	waitUntil(t, func() bool { return getMaxDelay(manager) == 120 })
+}
+
 func TestScheduleRefreshesASource(t *testing.T) {
 	f := newFixture(t)
 	manager := f.startManager(Intervals{Realtime: time.Second})
