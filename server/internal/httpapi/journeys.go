@@ -71,9 +71,11 @@ func parseJourneyQuery(tt *timetable.Timetable, parameters api.GetJourneysParams
 	if query.To, err = findLocation(tt, "to", parameters.To); err != nil {
 		return query, err
 	}
-	isTrue := func(value *bool) bool { return value != nil && *value }
-	query.ArriveBy = isTrue(parameters.ArriveBy)
-	query.Filters = journey.Filters{TicketCoveredOnly: isTrue(parameters.TicketCoveredOnly), StepFreeOnly: isTrue(parameters.StepFreeOnly)}
+	query.ArriveBy = getValueOrZero(parameters.ArriveBy)
+	query.Filters = journey.Filters{
+		TicketCoveredOnly: getValueOrZero(parameters.TicketCoveredOnly),
+		StepFreeOnly:      getValueOrZero(parameters.StepFreeOnly),
+	}
 	query.Time, err = parseTime("time", parameters.Time, now)
 	return query, err
 }

@@ -11,13 +11,13 @@ func refineRides(request *searchRequest, rides []ride) {
 	}
 }
 
-// chooseTransferStop moves the transfer to the stop with the most spare time among those that both rides serve.
+// chooseTransferStop moves the transfer to the stop with the most slack among those that both rides serve.
 // It keeps a walk to another stop only if there is none.
 func chooseTransferStop(request *searchRequest, inbound, outbound *ride) {
 	graph := request.network.graph
-	bestSpare := int32(-1)
+	bestSlack := int32(-1)
 	if graph.stops[inbound.getAlightingNode()] == graph.stops[outbound.getBoardingNode()] {
-		bestSpare = computeSpareSeconds(graph, *inbound, *outbound)
+		bestSlack = computeSlackSeconds(graph, *inbound, *outbound)
 	}
 	before, after := *inbound, *outbound
 	for before.alight = before.board + 1; request.canRideAt(before.route, before.alight); before.alight++ {
@@ -31,29 +31,29 @@ func chooseTransferStop(request *searchRequest, inbound, outbound *ride) {
 			if graph.stops[entry.node] != stop || !entry.canEnter[forward] || request.isBlocked(entry.node) {
 				continue
 			}
-			if spare := computeSpareSeconds(graph, before, after); spare > bestSpare {
-				bestSpare, *inbound, *outbound = spare, before, after
+			if slack := computeSlackSeconds(graph, before, after); slack > bestSlack {
+				bestSlack, *inbound, *outbound = slack, before, after
 			}
 		}
 	}
 }
 
-// chooseMiddleRun picks the run of the middle ride that leaves the most spare time at the tighter of its transfers.
+// chooseMiddleRun picks the run of the middle ride that leaves the most slack at the tighter of its transfers.
 func chooseMiddleRun(graph *transferGraph, inbound ride, middle *ride, outbound ride) {
-	computeLowestSpare := func(candidate ride) int32 {
-		return min(computeSpareSeconds(graph, inbound, candidate), computeSpareSeconds(graph, candidate, outbound))
+	computeLowestSlack := func(candidate ride) int32 {
+		return min(computeSlackSeconds(graph, inbound, candidate), computeSlackSeconds(graph, candidate, outbound))
 	}
 	runs, candidate := middle.route.runs, *middle
 	first := middle.route.findEarliestRun(forward, middle.board, inbound.run.getArrival(inbound.alight), len(runs))
 	for index := first; index < len(runs) && runs[index].getArrival(middle.alight) <= outbound.run.getDeparture(outbound.board); index++ {
-		if candidate.run = &runs[index]; computeLowestSpare(candidate) > computeLowestSpare(*middle) {
+		if candidate.run = &runs[index]; computeLowestSlack(candidate) > computeLowestSlack(*middle) {
 			*middle = candidate
 		}
 	}
 }
 
-// computeSpareSeconds returns the gap minus the minimum transfer time. It is negative if the transfer is impossible.
-func computeSpareSeconds(graph *transferGraph, inbound, outbound ride) int32 {
+// computeSlackSeconds returns the gap minus the minimum transfer time. It is negative if the transfer is impossible.
+func computeSlackSeconds(graph *transferGraph, inbound, outbound ride) int32 {
 	for _, transfer := range graph.getTransfers(forward, inbound.getAlightingNode()) {
 		if transfer.node == outbound.getBoardingNode() {
 			return outbound.run.getDeparture(outbound.board) - inbound.run.getArrival(inbound.alight) - transfer.seconds
