@@ -68,6 +68,7 @@ function breakTransfer(page: Page): Promise<unknown> {
   });
 }
 
+const WALK = { endpoints: { to: POSTPLATZ.id }, position: NEAR_POSTPLATZ };
 const RESULTS = { endpoints: TRAM_JOURNEY, marker: 'journey-card' };
 const DETAIL = {
   endpoints: TRAM_JOURNEY,
@@ -101,6 +102,7 @@ const PLANNER_SCENES: Record<string, PlannerScene> = {
     ...RESULTS,
     finish: (page) => page.getByTestId('ad-row').scrollIntoViewIfNeeded(),
   },
+  'journeys-results-walk': { ...RESULTS, ...WALK },
   'journeys-step-free': { ...RESULTS, clicks: ['filter-stepFreeOnly'] },
   'journeys-next-day': {
     ...RESULTS,
@@ -162,6 +164,13 @@ const PLANNER_SCENES: Record<string, PlannerScene> = {
     endpoints: TO_LEIPZIG,
     position: NEAR_POSTPLATZ,
   },
+  'journey-detail-lift': {
+    ...DETAIL,
+    endpoints: TRAIN_JOURNEY,
+    marker: 'access-badges',
+    finish: (page) => page.getByTestId('disruption-banner').waitFor(),
+  },
+  'journey-detail-walk': { ...DETAIL, ...WALK },
   'journey-detail-tight': DETAIL,
   'journey-detail-stops': { ...DETAIL, clicks: ['journey-card', 'ride-line'] },
   'journey-detail-broken': { ...DETAIL, prepare: breakTransfer },

@@ -11,6 +11,9 @@ import { listRemainingPeriods } from '../domain/validity';
 import { SeverityPill } from './severity';
 import { usePeriodFormat } from './use-period-format';
 
+/** Above this scale, German compounds would break inside the word. */
+const TITLE_FONT_SCALE_LIMIT = 1.7;
+
 interface Props {
   readonly disruption: Disruption;
   readonly onPress: () => void;
@@ -54,7 +57,11 @@ export function DisruptionCard({ disruption, onPress }: Props): ReactElement {
             )}
           </View>
         </View>
-        <Text variant="bodyStrong" numberOfLines={4}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={4}
+          maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}
+        >
           {title}
         </Text>
         <Text variant="detail" color="textMuted">

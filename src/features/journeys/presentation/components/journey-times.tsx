@@ -26,6 +26,7 @@ export function JourneyTimes({ summary, isScreenTitle }: Props): ReactElement {
       <Text
         variant="cardTitle"
         weight={isScreenTitle ? 'bold' : 'medium'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         tabular
       >
         {summary.duration}

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/core/components';
 import { openStopBoard } from '@/core/navigation/routes';
-import { spacing } from '@/core/theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/core/theme';
 import { useNow } from '@/core/time/use-now';
 import { useStopCatalog } from '@/features/stops';
 
@@ -39,7 +39,11 @@ export function DisruptionDetails({
     <>
       <View testID="disruption-details" style={styles.heading}>
         <SeverityPill severity={severity} />
-        <Text role="heading" variant="headline">
+        <Text
+          role="heading"
+          variant="headline"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {title}
         </Text>
       </View>

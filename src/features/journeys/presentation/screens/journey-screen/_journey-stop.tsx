@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasFailed } from '@/core/api/use-server-query';
 import { TimelineSegment, TimelineStop } from '@/core/components';
 import { openStopBoard } from '@/core/navigation/routes';
-import { spacing } from '@/core/theme';
+import { spacing, useNarrowLayout } from '@/core/theme';
 import { isRailMode } from '@/core/transit/modes';
 import { AccessBadges, useLiftSummary, useStopAccess } from '@/features/stops';
 
@@ -28,6 +28,7 @@ export function JourneyStop({
   showsAccess,
 }: Props): ReactElement {
   const { t } = useTranslation('stops');
+  const separator = useNarrowLayout() ? '\n' : ' · ';
   const isBoarding = end === 'from';
   const stopId = isBoarding ? leg.fromStopId : leg.toStopId;
   const { name, town, platform, plannedPlatform, stepFree, isRailStation } =
@@ -47,7 +48,7 @@ export function JourneyStop({
   const subtitleLines = [
     [!name.includes(town) && town, hasAccessText && t(`stepFree.${stepFree}`)]
       .filter(Boolean)
-      .join(' · '),
+      .join(separator),
     hasAccessText && liftState !== 'none' && t(`lifts.summary.${liftState}`),
   ];
 

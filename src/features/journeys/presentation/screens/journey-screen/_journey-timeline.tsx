@@ -1,57 +1,14 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import type { Journey, Leg } from '@/core/api/types';
-import { Card, Text, TimelineSegment } from '@/core/components';
+import type { Journey } from '@/core/api/types';
+import { Card } from '@/core/components';
 import { spacing } from '@/core/theme';
-import { formatClockTime } from '@/core/time/berlin-time';
 
-import { getExpectedRange, isRideLeg } from '../../../domain/journey';
-import { useJourneyFormat } from '../../use-journey-format';
+import { isRideLeg } from '../../../domain/journey';
 import { JourneyRide } from './_journey-ride';
 import { JourneyTransfer } from './_journey-transfer';
-
-interface WalkProps {
-  readonly leg: Leg;
-  readonly isFirst: boolean;
-  readonly isLast: boolean;
-}
-
-/** A walk. At an end of the journey it names that end, which no stop row shows. */
-function TimelineWalk({ leg, isFirst, isLast }: WalkProps): ReactElement {
-  const { t } = useTranslation('journeys');
-  const { formatWalk, formatEndpoint } = useJourneyFormat();
-  const { start, end } = getExpectedRange(leg);
-  const lines = [
-    isFirst &&
-      t('walk.from', {
-        name: formatEndpoint(leg.from, leg.to.town),
-        time: formatClockTime(start),
-      }),
-    isLast &&
-      t('walk.to', {
-        name: formatEndpoint(leg.to, leg.from.town),
-        time: formatClockTime(end),
-      }),
-  ].filter((line) => line !== false);
-
-  return (
-    <View accessible style={styles.walk}>
-      <TimelineSegment icon={Footprints}>
-        <Text variant="detail" color="textMuted">
-          {formatWalk(leg)}
-        </Text>
-        {lines.map((line) => (
-          <Text key={line} variant="detail" weight="medium">
-            {line}
-          </Text>
-        ))}
-      </TimelineSegment>
-    </View>
-  );
-}
+import { JourneyWalk } from './_journey-walk';
 
 export function JourneyTimeline({
   journey: { legs },
@@ -71,7 +28,7 @@ export function JourneyTimeline({
             />
           </Fragment>
         ) : (
-          <TimelineWalk
+          <JourneyWalk
             key={index}
             leg={leg}
             isFirst={index === 0}
@@ -85,5 +42,4 @@ export function JourneyTimeline({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
-  walk: { paddingVertical: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/core/components';
 import { useLanguage } from '@/core/i18n/use-language';
-import { spacing, useWideLayout } from '@/core/theme';
+import { spacing, useNarrowLayout, useWideLayout } from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
 import { formatDay } from '@/core/time/format-day';
 
@@ -38,6 +38,8 @@ export function PlannerOptions({
 }): ReactElement {
   const { t } = useTranslation('journeys');
   const { filters, updateFilters } = useJourneyPreferences();
+  const isWide = useWideLayout();
+  const isNarrow = useNarrowLayout();
   const chips = (
     <>
       <Chip
@@ -59,7 +61,8 @@ export function PlannerOptions({
       ))}
     </>
   );
-  return useWideLayout() ? (
+  // A narrow row would scroll the last filter out of sight entirely.
+  return isWide || isNarrow ? (
     <View style={styles.wrapped}>{chips}</View>
   ) : (
     <ChipRow>{chips}</ChipRow>
@@ -67,5 +70,10 @@ export function PlannerOptions({
 }
 
 const styles = StyleSheet.create({
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  wrapped: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -23,7 +23,7 @@ import { usePlanner } from '../../journey-services';
 import { useJourneyFormat } from '../../use-journey-format';
 
 const DIRECTIONS = ['leave', 'arrive'] as const;
-const SHORTCUT_MINUTES = [15, 30, 60];
+const SHORTCUT_MINUTES = [15, 60];
 
 function TimeForm(): ReactElement {
   const { t } = useTranslation('journeys');

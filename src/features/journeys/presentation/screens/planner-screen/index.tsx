@@ -15,6 +15,7 @@ import { PlannerEndpointSearch } from './_planner-endpoint-search';
 import { PlannerEndpoints } from './_planner-endpoints';
 import { PlannerOptions } from './_planner-options';
 import { PlannerOutcome } from './_planner-outcome';
+import { PlannerRecents } from './_planner-recents';
 import { PlannerSuggestions } from './_planner-suggestions';
 import { PlannerTimeSheet } from './_planner-time-sheet';
 import { useEndpointParams, useEndpoints } from './_use-endpoints';
@@ -61,6 +62,7 @@ export function PlannerScreen(): ReactElement {
         <View style={[styles.stack, isWide && styles.formColumn]}>
           <PlannerEndpoints onEdit={setEditedEndpoint} />
           <PlannerOptions onEditTime={() => setIsTimeSheetOpen(true)} />
+          {(isWide || !from || !to) && <PlannerRecents />}
         </View>
         <View style={[styles.stack, isWide && styles.resultColumn]}>
           {from && to ? (
@@ -71,10 +73,7 @@ export function PlannerScreen(): ReactElement {
               onPageChange={() => scrollRef.current?.scrollTo({ y: 0 })}
             />
           ) : (
-            <PlannerSuggestions
-              missingEndpoint={to ? 'from' : 'to'}
-              onEditEndpoint={setEditedEndpoint}
-            />
+            <PlannerSuggestions onEditEndpoint={setEditedEndpoint} />
           )}
         </View>
       </View>
