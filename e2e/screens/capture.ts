@@ -81,7 +81,8 @@ for (const variant of VARIANTS) {
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await page.screenshot({
           path: `screenshots/${variant.name}/${scene.name}.png`,
-          style: '[data-testid=dev-menu] { display: none }',
+          style:
+            '[data-testid=dev-menu], .__expo_fast_refresh { display: none !important }',
         });
       });
     }
