@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { create as createAxios } from 'axios';
 
-import { REQUEST_TIMEOUT_MS } from '@/core/api/api-client';
+import { SLOW_RESPONSE_MS } from '@/core/api/api-client';
 import { useCoreServices } from '@/core/services/core-services';
 
 export const API_FAULT_MODES = ['none', 'delay', 'fail', 'refuse'] as const;
@@ -14,7 +14,7 @@ type Faults = Record<
 >;
 
 const FAULTS_PATH = '/dev/faults';
-const DELAY_MS = REQUEST_TIMEOUT_MS + 2000;
+const DELAY_MS = SLOW_RESPONSE_MS + 2000;
 
 interface ApiFault {
   readonly mode: ApiFaultMode;

@@ -6,7 +6,10 @@ import { renderScreenLayout } from '@/core/navigation/screen-focus';
 import { useColors, useColorSchemeName } from '@/core/theme';
 import { IntroScreen } from '@/features/onboarding/presentation/intro-screen';
 import { useOnboardingStore } from '@/features/onboarding/presentation/onboarding-context';
-import { useStopCatalogUpdates } from '@/features/stops/presentation/use-stops';
+import {
+  useSearchIndexing,
+  useStopCatalogUpdates,
+} from '@/features/stops/presentation/use-stops';
 
 import { PlusTasks } from './plus-tasks';
 import { StorageNotice } from './storage-notice';
@@ -35,6 +38,7 @@ function RootStack(): ReactElement {
 export function RootLayout(): ReactElement {
   const { isIntroCompleted } = useStore(useOnboardingStore());
   useStopCatalogUpdates();
+  useSearchIndexing();
 
   // The introduction replaces the stack instead of being a route in it, so that
   // a link that started the app still opens afterwards.

@@ -1,17 +1,19 @@
 import { createFakeApi } from '@dev/fakes/fake-api';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 
 import { createApiClient } from './api-client';
 
-async function requestWithFault(fault) {
+async function requestWithFault(fault, options = {}) {
   const fakeApi = createFakeApi();
   fakeApi.setFault(fault);
   const result = await createApiClient(
     'https://api.test',
     fakeApi.httpAdapter
-  ).get('/stops', { timeoutMs: 1 });
+  ).get('/stops', options);
   return result.error;
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('escapes parameters, joins lists and omits empty ones', async () => {
   const adapter = jest.fn(async (config) => ({
@@ -37,7 +39,9 @@ test('escapes parameters, joins lists and omits empty ones', async () => {
 });
 
 test('a timeout is a slow failure', async () => {
-  expect(await requestWithFault({ kind: 'delay', delayMs: 50 })).toMatchObject({
+  expect(
+    await requestWithFault({ kind: 'delay', delayMs: 50 }, { timeoutMs: 1 })
+  ).toMatchObject({
     kind: 'slow',
   });
 });
@@ -75,4 +79,19 @@ test('a page that is not JSON is a failure', async () => {
   );
 
   expect(result.isErr()).toBe(true);
+});
+
+test('a network error at the timeout, as Android reports it, is a slow failure', async () => {
+  jest.useFakeTimers();
+  const adapter = async (config) => {
+    jest.advanceTimersByTime(config.timeout);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  };
+
+  const result = await createApiClient('https://api.test', adapter).get(
+    '/stops',
+    {}
+  );
+
+  expect(result.error.kind).toBe('slow');
 });

@@ -10,7 +10,10 @@ import { z } from 'zod';
 import { ApiFailure } from './api-failure';
 import type { paths } from './schema.gen';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+/** A call that takes longer is slow. This is also the default timeout. */
+export const SLOW_RESPONSE_MS = 10_000;
+/** For responses of several hundred kilobytes on a poor mobile connection. */
+export const LARGE_RESPONSE_TIMEOUT_MS = 300_000;
 
 type Method = 'get' | 'post' | 'put' | 'delete';
 type QueryValue = string | number | boolean | readonly string[] | undefined;
@@ -57,7 +60,7 @@ export type ApiClient = { readonly [M in Method]: ApiMethod<M> };
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
-function toApiFailure(error: unknown): ApiFailure {
+function toApiFailure(error: unknown, isPastTimeout: boolean): ApiFailure {
   if (!isAxiosError(error)) {
     return new ApiFailure({ kind: 'refused', message: String(error) });
   }
@@ -70,7 +73,9 @@ function toApiFailure(error: unknown): ApiFailure {
       ...body,
     });
   }
-  const kind = error.code === AxiosError.ETIMEDOUT ? 'slow' : 'offline';
+  // Android reports a timeout as a network error.
+  const kind =
+    error.code === AxiosError.ETIMEDOUT || isPastTimeout ? 'slow' : 'offline';
   return new ApiFailure({ kind, message: error.message });
 }
 
@@ -84,7 +89,8 @@ function serializeQuery(query: Record<string, QueryValue>): string {
 
 export function createApiClient(
   baseUrl: string,
-  adapter?: AxiosAdapter
+  adapter?: AxiosAdapter,
+  defaultTimeoutMs = SLOW_RESPONSE_MS
 ): ApiClient {
   const axios = createAxios({
     baseURL: baseUrl,
@@ -102,8 +108,9 @@ export function createApiClient(
         body,
         headers,
         signal,
-        timeoutMs = REQUEST_TIMEOUT_MS,
+        timeoutMs = defaultTimeoutMs,
       } = options;
+      const deadline = Date.now() + timeoutMs;
       const request = axios.request<T>({
         method,
         url,
@@ -113,9 +120,9 @@ export function createApiClient(
         signal,
         timeout: timeoutMs,
       });
-      return ResultAsync.fromPromise(request, toApiFailure).map(
-        (response) => response.data
-      );
+      return ResultAsync.fromPromise(request, (error) =>
+        toApiFailure(error, Date.now() >= deadline)
+      ).map((response) => response.data);
     };
   }
 

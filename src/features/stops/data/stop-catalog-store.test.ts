@@ -8,18 +8,22 @@ import { createStopCatalogStore } from './stop-catalog-store';
 
 const BUNDLED_INDEX = { version: 'bundled', stops: [POSTPLATZ] };
 
-async function loadCatalog({
+function createCatalogStore({
   fault = null,
   fileStorage = createMemoryStorage(),
 } = {}) {
   const fakeApi = createFakeApi();
   fakeApi.setFault(fault);
   const api = createApiClient('https://api.test', fakeApi.httpAdapter);
-  const store = createStopCatalogStore({
+  return createStopCatalogStore({
     api,
     fileStorage,
     loadBundledStopIndex: () => BUNDLED_INDEX,
   });
+}
+
+async function loadCatalog(options) {
+  const store = createCatalogStore(options);
   await store.getState().updateCatalog();
   return store.getState();
 }
@@ -60,4 +64,27 @@ test('status 304 is no failure', async () => {
   expect(
     (await loadCatalog({ fault: { kind: 'refuse', status: 304 } })).failureKind
   ).toBeNull();
+});
+
+describe('a download of two minutes', () => {
+  let store;
+  beforeEach(() => {
+    jest.useFakeTimers();
+    store = createCatalogStore({ fault: { kind: 'delay', delayMs: 120_000 } });
+    void store.getState().updateCatalog();
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('is reported as slow after ten seconds', async () => {
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(store.getState().failureKind).toBe('slow');
+  });
+
+  test('still arrives', async () => {
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(store.getState()).toMatchObject({
+      catalog: { version: STOP_INDEX.version },
+      failureKind: null,
+    });
+  });
 });

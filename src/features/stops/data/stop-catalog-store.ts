@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ApiClient } from '@/core/api/api-client';
+import {
+  type ApiClient,
+  LARGE_RESPONSE_TIMEOUT_MS,
+} from '@/core/api/api-client';
 import type { ApiFailureKind } from '@/core/api/api-failure';
+import { awaitResponse } from '@/core/api/slow-response';
 import type { Stop, StopIndex } from '@/core/api/types';
 import type { KeyValueStorage } from '@/core/storage/key-value-storage';
 import {
@@ -12,7 +16,6 @@ import {
 
 import { createStopCatalog, type StopCatalog } from '../domain/stop-catalog';
 
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 const NOT_MODIFIED_STATUS = 304;
 
 // The server wrote each stop, and checking all fields of 20,000 would stall
@@ -29,9 +32,9 @@ const stopIndexSchema = z.object({
 export interface StopCatalogState {
   /** Empty until a bundled, stored or downloaded index has loaded. */
   readonly catalog: StopCatalog;
-  /** Why the last download failed. */
+  /** Why the last download failed, or `slow` while it continues. */
   readonly failureKind: ApiFailureKind | null;
-  /** Loads the local index once, then downloads the server's if its version differs. */
+  /** Loads the local index once, then downloads the server's if its version differs. It replaces a running download. */
   readonly updateCatalog: () => Promise<void>;
 }
 
@@ -62,35 +65,44 @@ export function createStopCatalogStore({
     return storedIndex ?? stopIndexSchema.parse(loadBundledStopIndex());
   }
 
-  return createStore<StopCatalogState>((set, get) => ({
+  const store = createStore<StopCatalogState>(() => ({
     catalog: createStopCatalog({ version: '', stops: [] }),
     failureKind: null,
-    updateCatalog: async () => {
-      if (get().catalog.stops.length === 0) {
-        set({
-          catalog: createStopCatalog(await loadLocalIndex()),
-          failureKind: null,
-        });
-      }
-      const { version } = get().catalog;
-      const result = await api.get('/stops', {
-        headers: { 'If-None-Match': `"${version}"` },
-        timeoutMs: DOWNLOAD_TIMEOUT_MS,
-      });
-      if (result.isErr()) {
-        set({
-          failureKind:
-            result.error.status === NOT_MODIFIED_STATUS
-              ? null
-              : result.error.kind,
-        });
-      } else if (result.value.version !== version) {
-        set({ catalog: createStopCatalog(result.value), failureKind: null });
-        // After a failed write the next start downloads the index again.
-        await writeStoredValue(storageOptions, result.value).catch(
-          () => undefined
-        );
-      }
-    },
+    updateCatalog,
   }));
+  let activeDownload: AbortController | undefined;
+
+  async function updateCatalog(): Promise<void> {
+    activeDownload?.abort();
+    activeDownload = new AbortController();
+    const { signal } = activeDownload;
+    store.setState({ failureKind: null });
+
+    if (store.getState().catalog.stops.length === 0) {
+      store.setState({ catalog: createStopCatalog(await loadLocalIndex()) });
+    }
+    const { version } = store.getState().catalog;
+    const result = await awaitResponse(
+      api.get('/stops', {
+        headers: { 'If-None-Match': `"${version}"` },
+        timeoutMs: LARGE_RESPONSE_TIMEOUT_MS,
+        signal,
+      }),
+      (isSlow) => store.setState({ failureKind: isSlow ? 'slow' : null })
+    );
+    if (signal.aborted) return;
+
+    if (result.isErr()) {
+      if (result.error.status !== NOT_MODIFIED_STATUS)
+        store.setState({ failureKind: result.error.kind });
+      return;
+    }
+    if (result.value.version === version) return;
+
+    store.setState({ catalog: createStopCatalog(result.value) });
+    // After a failed write the next start downloads the index again.
+    await writeStoredValue(storageOptions, result.value).catch(() => undefined);
+  }
+
+  return store;
 }

@@ -1,7 +1,14 @@
 import type { AreaId, Stop, StopIndex } from '@/core/api/types';
 import { getDistanceMeters, type Position } from '@/core/geo/distance';
 
-import { buildSearchIndex, type SearchEntry, searchStops } from './stop-search';
+import {
+  buildSearchEntries,
+  type SearchEntry,
+  searchStops,
+} from './stop-search';
+
+/** Few enough stops to index within one frame on a phone. */
+const INDEX_BATCH_SIZE = 200;
 
 export interface NearbyStop {
   readonly stop: Stop;
@@ -11,8 +18,9 @@ export interface NearbyStop {
 /** The stop index with its lookups. */
 export interface StopCatalog extends StopIndex {
   readonly getStop: (stopId: string) => Stop | undefined;
-  /** Builds the search index ahead of the first search. */
-  readonly prepareSearch: () => void;
+  /** Adds the next few stops to the search index, and returns whether it is complete. */
+  readonly extendSearchIndex: () => boolean;
+  /** Completes the search index first, if necessary. */
   readonly searchStops: (query: string, areaId: AreaId) => Stop[];
   /** Returns the stops within `radiusMeters`, nearest first. */
   readonly findNearbyStops: (
@@ -23,17 +31,25 @@ export interface StopCatalog extends StopIndex {
 
 export function createStopCatalog({ version, stops }: StopIndex): StopCatalog {
   const stopsById = new Map(stops.map((stop) => [stop.id, stop]));
-  let searchIndex: SearchEntry[] | undefined;
-  const getSearchIndex = (): SearchEntry[] =>
-    (searchIndex ??= buildSearchIndex(stops));
+  const searchIndex: SearchEntry[] = [];
+
+  function extendSearchIndex(): boolean {
+    const start = searchIndex.length;
+    searchIndex.push(
+      ...buildSearchEntries(stops.slice(start, start + INDEX_BATCH_SIZE))
+    );
+    return searchIndex.length === stops.length;
+  }
 
   return {
     version,
     stops,
     getStop: (stopId) => stopsById.get(stopId),
-    prepareSearch: getSearchIndex,
-    searchStops: (query, areaId) =>
-      searchStops(getSearchIndex(), query, areaId),
+    extendSearchIndex,
+    searchStops: (query, areaId) => {
+      while (searchIndex.length < stops.length) extendSearchIndex();
+      return searchStops(searchIndex, query, areaId);
+    },
     findNearbyStops: (position, radiusMeters) =>
       stops
         .filter((stop) => getDistanceMeters(position, stop) <= radiusMeters)

@@ -22,7 +22,7 @@ export interface SearchEntry {
   readonly baseScore: number;
 }
 
-export function buildSearchIndex(stops: readonly Stop[]): SearchEntry[] {
+export function buildSearchEntries(stops: readonly Stop[]): SearchEntry[] {
   const towns = new Set(stops.map((stop) => stop.town));
   const townKeys = new Map(
     [...towns].map((town) => [town, createSearchKey(town)])

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useDeferredValue, useEffect, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -103,10 +103,6 @@ export function StopSearchResults({ query, onSelect }: Props): ReactElement {
     () => (hasQuery ? catalog.searchStops(deferredQuery, areaId) : []),
     [catalog, hasQuery, deferredQuery, areaId]
   );
-
-  useEffect(() => {
-    catalog.prepareSearch();
-  }, [catalog]);
 
   function selectStop(stop: Stop): void {
     Keyboard.dismiss();

@@ -11,6 +11,8 @@ import type { RecentStopsStore } from '../data/recent-stops-store';
 import type { StopCatalogStore } from '../data/stop-catalog-store';
 import type { StopCatalog } from '../domain/stop-catalog';
 
+const INDEXING_INTERVAL_MS = 16;
+
 export interface StopServices {
   readonly catalogStore: StopCatalogStore;
   readonly recentStopsStore: RecentStopsStore;
@@ -46,4 +48,16 @@ export function useStopCatalogUpdates(): void {
       void updateCatalog();
     }
   }, [catalogStore, clock, isOnline, isForeground]);
+}
+
+/** Builds the search index in batches between frames, so that it delays neither a screen nor a keystroke. */
+export function useSearchIndexing(): void {
+  const catalog = useStopCatalog();
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (catalog.extendSearchIndex()) clearInterval(timer);
+    }, INDEXING_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [catalog]);
 }
