@@ -19,9 +19,6 @@ import { getPathTransform } from './svg-path';
 import { useCamera } from './use-camera';
 import { useMapGestures } from './use-map-gestures';
 
-/** Markers size their own text, so the large-text screenshots must not. */
-const FIXED_FONT_SCALE = { dataSet: { maxFontScale: 1 } };
-
 /** Stands in for the Google map in the browser preview and in tests. */
 export function SvgMap(props: MapViewProps): ReactElement {
   const { padding, basemap, polylines, markers, markerAnimation } = props;
@@ -57,7 +54,6 @@ export function SvgMap(props: MapViewProps): ReactElement {
       ]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       {...gestureProps}
-      {...FIXED_FONT_SCALE}
     >
       <Svg aria-hidden width="100%" height="100%">
         <G transform={transform}>

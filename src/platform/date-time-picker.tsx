@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import ModalDateTimePicker from 'react-native-modal-datetime-picker';
 
 import type { DateTimePickerProps } from '@/core/device/date-time-picker';
@@ -12,7 +13,7 @@ const LOCALES: Readonly<Record<string, string>> = {
   es: 'es-ES',
 };
 
-export function DateTimePicker({
+function ModalPicker({
   isOpen,
   mode,
   value,
@@ -39,5 +40,28 @@ export function DateTimePicker({
       onConfirm={(date) => onConfirm(date.getTime())}
       onCancel={onCancel}
     />
+  );
+}
+
+/**
+ * Android has one dialog for the date and one for the time. The library's own
+ * `datetime` mode joins them in the device's zone, which can give the wrong day.
+ */
+function DateThenTimePicker(props: DateTimePickerProps): ReactElement {
+  const [pickedDay, setPickedDay] = useState<number>();
+  return pickedDay === undefined ? (
+    <ModalPicker key="date" {...props} mode="date" onConfirm={setPickedDay} />
+  ) : (
+    <ModalPicker key="time" {...props} mode="time" value={pickedDay} />
+  );
+}
+
+export function DateTimePicker(props: DateTimePickerProps): ReactElement {
+  return Platform.OS === 'android' &&
+    props.mode === 'datetime' &&
+    props.isOpen ? (
+    <DateThenTimePicker {...props} />
+  ) : (
+    <ModalPicker {...props} />
   );
 }

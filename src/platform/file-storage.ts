@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { KeyValueStorage } from '@/core/storage/key-value-storage';
@@ -17,7 +18,12 @@ export const fileStorage: KeyValueStorage = {
     const file = getFile(key);
     return file.exists ? file.text() : null;
   },
-  setItem: async (key, value) => getFile(key).write(value),
+  setItem: async (key, value) => {
+    // `write` truncates first, so a concurrent read or a crash would find half a value.
+    const temporaryFile = new File(Paths.cache, randomUUID());
+    await temporaryFile.write(value);
+    temporaryFile.moveSync(getFile(key), { overwrite: true });
+  },
   removeItem: async (key) => {
     const file = getFile(key);
     if (file.exists) file.delete();

@@ -35,7 +35,7 @@ export function createPhoneAdapters(): PhoneAdapters {
     DateTimePicker,
     MapView: hasGoogleMapsKey() ? GoogleMap : null,
     setSystemAppearance: (scheme, backgroundColor) => {
-      Appearance.setColorScheme(scheme ?? 'unspecified');
+      Appearance.setColorScheme(scheme ?? 'auto');
       void setBackgroundColorAsync(backgroundColor);
     },
   };

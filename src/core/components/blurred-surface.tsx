@@ -1,14 +1,17 @@
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radii, shadows, useColors, useColorSchemeName } from '@/core/theme';
+
+// Android blurs only a target view that is passed in; without a blur, text would show through.
+const HAS_BLUR = Platform.OS !== 'android';
 
 interface Props extends ViewProps {
   readonly radius?: number;
 }
 
-/** A floating surface that blurs what lies behind it. */
+/** A floating surface that blurs what lies behind it. It is opaque on Android. */
 export function BlurredSurface({
   radius = radii.card,
   style,
@@ -16,6 +19,7 @@ export function BlurredSurface({
   ...viewProps
 }: Props): ReactElement {
   const colors = useColors();
+  const scheme = useColorSchemeName();
   return (
     <View
       {...viewProps}
@@ -24,11 +28,13 @@ export function BlurredSurface({
       <View
         style={[StyleSheet.absoluteFill, styles.clip, { borderRadius: radius }]}
       >
-        <BlurView
-          tint={useColorSchemeName()}
-          intensity={50}
-          style={StyleSheet.absoluteFill}
-        />
+        {HAS_BLUR && (
+          <BlurView
+            tint={scheme}
+            intensity={50}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <View
           style={[
             StyleSheet.absoluteFill,
@@ -36,7 +42,9 @@ export function BlurredSurface({
               borderRadius: radius,
               borderWidth: 1,
               borderColor: colors.floatingBorder,
-              backgroundColor: colors.surfaceTranslucent,
+              backgroundColor: HAS_BLUR
+                ? colors.surfaceTranslucent
+                : colors.surface,
             },
           ]}
         />

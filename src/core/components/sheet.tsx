@@ -7,9 +7,10 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenFocused } from '@/core/navigation/screen-focus';
 import { useHardwareBack } from '@/core/navigation/use-hardware-back';
 import { createThemedStyles, radii, sizes, spacing } from '@/core/theme';
 
@@ -42,7 +43,10 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
   const dismissSheet = (): void => sheetRef.current?.dismiss();
 
-  useEffect(() => sheetRef.current?.present(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
   useHardwareBack(dismissSheet);
 
   return (
@@ -87,7 +91,9 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
 
 /** A modal sheet as tall as its content. It renders outside the screen's own context providers. */
 export function Sheet(props: Props): ReactElement | null {
-  return props.isOpen ? <OpenSheet {...props} /> : null;
+  // A link or a widget can open another screen, which the sheet would cover.
+  const isScreenFocused = useIsScreenFocused();
+  return props.isOpen && isScreenFocused ? <OpenSheet {...props} /> : null;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,20 +1,25 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
 import { useIsScreenFocused } from './screen-focus';
 
-/** Sends Android's back button to `onBack` instead of the router, unless it is undefined. */
+/**
+ * Sends Android's back button to `onBack` instead of the router, unless it is
+ * undefined. Of several handlers, the one that became active last is called.
+ */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
-  const isScreenFocused = useIsScreenFocused();
+  const isActive = useIsScreenFocused() && onBack !== undefined;
+  const handleBack = useEffectEvent(() => onBack?.());
+
   useEffect(() => {
-    if (!onBack || !isScreenFocused) return undefined;
+    if (!isActive) return undefined;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onBack();
+        handleBack();
         return true;
       }
     );
     return () => subscription.remove();
-  }, [onBack, isScreenFocused]);
+  }, [isActive]);
 }

@@ -172,6 +172,16 @@ test('does not render an equal marker again', async () => {
   expect(mockNative.marker.render).toHaveBeenCalledTimes(1);
 });
 
+test('keeps the order of the native markers when the list is reordered', async () => {
+  const other = { ...MARKER, id: 'vehicle:2' };
+  const { updateProps } = await renderMap({ markers: [MARKER, other] });
+
+  await updateProps({ markers: [other, MARKER] });
+
+  const [, markers] = getProps('map').children;
+  expect(markers.map(({ key }) => key)).toEqual(['vehicle:1', 'vehicle:2']);
+});
+
 test('moves a marker towards its destination without a render', async () => {
   await renderMap({ markerAnimation: createAnimation() });
   await advanceTime(2500);

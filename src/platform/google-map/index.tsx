@@ -7,7 +7,7 @@ import NativeMapView, {
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapViewProps } from '@/core/map/map-view';
+import type { MapMarker, MapViewProps } from '@/core/map/map-view';
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from '@/core/map/projection';
 import { useMarkerAnimation } from '@/core/map/use-marker-animation';
 
@@ -18,6 +18,11 @@ import { fromLatLng, toLatLng } from './lat-lng';
 
 function toNativeCamera({ center, zoom }: Camera): NativeCamera {
   return { center: toLatLng(center), zoom, heading: 0, pitch: 0 };
+}
+
+/** A marker that changes its index is removed from the native map and added again, which flickers. */
+function sortById(markers: readonly MapMarker[]): MapMarker[] {
+  return [...markers].sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
 /**
@@ -91,7 +96,7 @@ export function GoogleMap({
       {polylines.map(({ id, ...polyline }) => (
         <GooglePolyline key={id} {...polyline} />
       ))}
-      {markers.map((marker) => (
+      {sortById(markers).map((marker) => (
         <GoogleMarker
           key={marker.id}
           marker={marker}

@@ -17,7 +17,6 @@ import {
 } from '@/core/theme';
 import { StopSearchResults } from '@/features/stops';
 
-import { useIsVisible } from '../../hooks/use-is-visible';
 import type { MapLayout } from './_use-map-layout';
 
 interface Props {
@@ -40,7 +39,7 @@ export function MapSearch({
     setQuery('');
     setIsOpen(false);
   }, []);
-  useHardwareBack(useIsVisible() && isOpen ? closeSearch : undefined);
+  useHardwareBack(isOpen ? closeSearch : undefined);
 
   function selectStop(stop: Stop): void {
     closeSearch();

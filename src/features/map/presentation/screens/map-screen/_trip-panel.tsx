@@ -18,7 +18,6 @@ import {
 } from '@/core/theme';
 
 import type { Vehicle } from '../../../domain/vehicle';
-import { useIsVisible } from '../../hooks/use-is-visible';
 import { TripHeader } from './_trip-header';
 import { TripStops } from './_trip-stops';
 import type { MapLayout } from './_use-map-layout';
@@ -50,7 +49,7 @@ export function TripPanel({
   const top = controlInsets.top + sizes.control + spacing.sm;
   const header = <TripHeader vehicle={vehicle} onClose={onClose} />;
   const stops = <TripStops vehicle={vehicle} />;
-  useHardwareBack(useIsVisible() ? onClose : undefined);
+  useHardwareBack(onClose);
 
   if (isWide) {
     return (
