@@ -1,4 +1,4 @@
-/** `slow`: timed out. `offline`: no response. `refused`: an error status. */
+/** `slow`: no response in time. `offline`: no response. `refused`: an error status. */
 export type ApiFailureKind = 'slow' | 'offline' | 'refused';
 
 interface ApiFailureDetails {

@@ -1,10 +1,12 @@
 import {
+  hashKey,
   keepPreviousData,
   type QueryKey,
   useQuery,
 } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
 
 import { useIsOnline } from '@/core/device/device-status';
 import { useIsScreenFocused } from '@/core/navigation/screen-focus';
@@ -13,6 +15,8 @@ import { useNowSelector } from '@/core/time/use-now';
 
 import type { ApiClient, ApiResult } from './api-client';
 import type { ApiFailure, ApiFailureKind } from './api-failure';
+import { awaitResponse } from './slow-response';
+import { useLastFailure } from './use-last-failure';
 
 export const POLL_INTERVAL_MS = 30_000;
 
@@ -71,18 +75,33 @@ function resolveStatus<T>(
     : { status: 'ready', data };
 }
 
-/** Reads from the server. A failure keeps the last data for as long as it may be shown. */
+/**
+ * Reads from the server. A failure keeps the last data for as long as it may be
+ * shown. After ten seconds the status is `slow` while the request continues.
+ */
 export function useServerQuery<T>(
   options: ServerQueryOptions<T>
 ): ServerState<T> {
-  const { api, clock } = useCoreServices();
+  const { queryApi, queryClient, slowQueriesStore, clock } = useCoreServices();
   const isOnline = useIsOnline();
   const keepsOldData = useContext(KeepsOldDataContext) || options.neverExpires;
+
+  const queryHash = hashKey(options.queryKey);
+
+  function markSlow(isSlow: boolean): void {
+    const others = slowQueriesStore
+      .getState()
+      .filter((hash) => hash !== queryHash);
+    slowQueriesStore.setState(isSlow ? [...others, queryHash] : others, true);
+  }
 
   const query = useQuery<CachedResponse<T>, ApiFailure>({
     queryKey: options.queryKey,
     queryFn: async ({ signal }) => {
-      const result = await options.request(api, signal);
+      const result = await awaitResponse(
+        options.request(queryApi, signal),
+        markSlow
+      );
       if (result.isErr()) throw result.error;
       return { body: result.value, fetchedAt: clock.now() };
     },
@@ -102,20 +121,36 @@ export function useServerQuery<T>(
     (now) => now - fetchedAt > FREE_CACHE_LIFETIME_MS
   );
 
-  // An error from before the mount says nothing about the request under way.
-  const failure = (query.isFetchedAfterMount && query.error) || undefined;
-  const failureKind = isOnline ? failure?.kind : 'offline';
+  const isSlow =
+    useStore(slowQueriesStore, (hashes) => hashes.includes(queryHash)) &&
+    query.isFetching;
+  const failure = useLastFailure(query, queryHash);
+  const requestFailureKind = isSlow ? 'slow' : failure?.kind;
+  const failureKind = isOnline ? requestFailureKind : 'offline';
   const isSettled = query.isEnabled && !query.isFetching && !failureKind;
-  const isHidden = isExpired && !keepsOldData && !isSettled;
-  const response = isHidden ? undefined : query.data;
+  const isOutdated = isExpired && !keepsOldData && !isSettled;
+  // The previous key's data must not pass for the last data of this key.
+  const isFailedPlaceholder =
+    query.isPlaceholderData && failureKind !== undefined;
+  const response = isOutdated || isFailedPlaceholder ? undefined : query.data;
+
+  async function refetch(): Promise<unknown> {
+    // Without data, the query would join the stalled request instead of replacing it.
+    if (isSlow)
+      await queryClient.cancelQueries({
+        queryKey: options.queryKey,
+        exact: true,
+      });
+    return query.refetch();
+  }
 
   return {
     ...resolveStatus(response?.body, failureKind),
     updatedAt: response?.fetchedAt,
     failure,
     isStale: isOld || failureKind !== undefined,
-    isPlaceholder: query.isPlaceholderData,
-    refetch: query.refetch,
+    isPlaceholder: query.isPlaceholderData && !isFailedPlaceholder,
+    refetch,
   };
 }
 

@@ -13,7 +13,11 @@ interface Props {
   readonly title: string;
   readonly message?: string;
   readonly tone?: Tone;
-  readonly action?: { readonly label: string; readonly onPress: () => void };
+  readonly action?: {
+    readonly label: string;
+    readonly onPress: () => void;
+    readonly loading?: boolean;
+  };
 }
 
 export function EmptyState({

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing, useColors } from '@/core/theme';
 
 import { useBottomInset } from './tab-bar';
+import { usePendingAction } from './use-pending-action';
 
 const MIN_HEIGHT_FOR_FIXED_HEADER = 500;
 
@@ -43,17 +44,11 @@ export function Screen({
   const colors = useColors();
   const { top, left, right } = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: useBottomInset() + spacing.lg };
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isRefreshing, refreshContent] = usePendingAction(onRefresh);
   const column = [styles.column, { maxWidth }];
   const { height, fontScale } = useWindowDimensions();
   const scrollsHeader =
     scrollable && height / fontScale < MIN_HEIGHT_FOR_FIXED_HEADER;
-
-  async function refreshContent(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh?.();
-    setIsRefreshing(false);
-  }
 
   return (
     <KeyboardAvoidingView

@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiFailureKind } from '@/core/api/api-failure';
@@ -12,6 +12,7 @@ import { Banner } from './banner';
 import { Card } from './card';
 import { EmptyState } from './empty-state';
 import { SkeletonList } from './skeleton';
+import { usePendingAction } from './use-pending-action';
 
 const FAILURE_ICONS = {
   offline: WifiOff,
@@ -31,14 +32,8 @@ export function FailureBanner({
   state: { status, updatedAt, refetch },
 }: FailureBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const [isRetrying, setIsRetrying] = useState(false);
+  const [isRetrying, retryRequest] = usePendingAction(refetch);
   if (status === 'loading' || status === 'ready') return null;
-
-  async function retryRequest(): Promise<void> {
-    setIsRetrying(true);
-    await refetch();
-    setIsRetrying(false);
-  }
 
   const time = updatedAt === undefined ? undefined : formatClockTime(updatedAt);
   const isOffline = status === 'offline';
@@ -64,12 +59,13 @@ export function FailureBanner({
 
 interface FailureCardProps {
   readonly kind: ApiFailureKind;
-  readonly onRetry: () => void;
+  readonly onRetry: () => Promise<unknown>;
 }
 
 /** Stands in for content that could not be loaded. */
 export function FailureCard({ kind, onRetry }: FailureCardProps): ReactElement {
   const { t } = useTranslation();
+  const [isRetrying, retryRequest] = usePendingAction(onRetry);
   return (
     <Card role="alert">
       <EmptyState
@@ -77,7 +73,11 @@ export function FailureCard({ kind, onRetry }: FailureCardProps): ReactElement {
         tone="neutral"
         title={t(`states.${kind}`)}
         message={t(`states.${kind}Hint`)}
-        action={{ label: t('actions.retry'), onPress: () => onRetry() }}
+        action={{
+          label: t('actions.retry'),
+          onPress: retryRequest,
+          loading: isRetrying,
+        }}
       />
     </Card>
   );

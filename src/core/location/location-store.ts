@@ -1,6 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Position } from '@/core/geo/distance';
+import type { Clock } from '@/core/time/clock';
 
 /** `denied` can be asked for again; `blocked` changes only in the system settings. */
 export type LocationPermission = 'granted' | 'denied' | 'blocked';
@@ -28,9 +30,19 @@ export interface LocationState {
   readonly requestLocation: () => Promise<void>;
 }
 
+/** A fix often fails indoors or in a tunnel; the last position serves for this long. */
+const POSITION_LIFETIME_MS = 5 * millisecondsInMinute;
+
 export function createLocationStore(
-  provider: LocationProvider
+  provider: LocationProvider,
+  clock: Clock
 ): StoreApi<LocationState> {
+  let locatedAt = -Infinity;
+
+  function isPositionUsable({ position }: LocationStatus): boolean {
+    return position !== null && clock.now() - locatedAt < POSITION_LIFETIME_MS;
+  }
+
   return createStore<LocationState>((set, get) => {
     async function updateLocation(
       getPermission: () => Promise<LocationPermission>
@@ -43,14 +55,12 @@ export function createLocationStore(
         }
         if (!get().location.position)
           set({ location: { status: 'locating', position: null } });
-        set({
-          location: {
-            status: 'available',
-            position: await provider.getPosition(),
-          },
-        });
+        const position = await provider.getPosition();
+        locatedAt = clock.now();
+        set({ location: { status: 'available', position } });
       } catch {
-        set({ location: { status: 'unavailable', position: null } });
+        if (!isPositionUsable(get().location))
+          set({ location: { status: 'unavailable', position: null } });
       }
     }
 

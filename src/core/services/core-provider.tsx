@@ -27,11 +27,15 @@ interface Props {
 
 /** Provides the core services and runs their timers while the app is in the foreground. */
 export function CoreProvider({ services, children }: Props): ReactElement {
-  const { clock, nowStore, locationStore } = services;
+  const { clock, nowStore, locationStore, queryClient } = services;
   const { isOnline, isForeground } = useStore(services.deviceStatus);
 
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
-  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+  useEffect(() => {
+    // A request that the system suspends would fail on return, and the refresh would join it.
+    if (!isForeground) void queryClient.cancelQueries();
+    focusManager.setFocused(isForeground);
+  }, [isForeground, queryClient]);
 
   useEffect(() => {
     if (!isForeground) return undefined;
@@ -51,7 +55,7 @@ export function CoreProvider({ services, children }: Props): ReactElement {
 
   return (
     <CoreServicesContext value={services}>
-      <QueryClientProvider client={services.queryClient}>
+      <QueryClientProvider client={queryClient}>
         <I18nextProvider i18n={services.i18n}>{children}</I18nextProvider>
       </QueryClientProvider>
     </CoreServicesContext>

@@ -46,7 +46,11 @@ export interface CoreAdapters {
 export interface CoreServices extends CoreAdapters {
   readonly storage: MonitoredStorage;
   readonly api: ApiClient;
+  /** For `useServerQuery`, which reports a slow request and keeps waiting for it. */
+  readonly queryApi: ApiClient;
   readonly queryClient: QueryClient;
+  /** The hashes of the queries whose running request is slow. */
+  readonly slowQueriesStore: StoreApi<readonly string[]>;
   readonly i18n: i18n;
   readonly nowStore: StoreApi<number>;
   readonly locationStore: StoreApi<LocationState>;

@@ -9,16 +9,24 @@ import { createMonitoredStorage } from '@/core/storage/monitored-storage';
 
 import type { CoreAdapters, CoreServices } from './core-services';
 
+const QUERY_TIMEOUT_MS = 30_000;
+
 export async function createCoreServices(
   adapters: CoreAdapters
 ): Promise<CoreServices> {
+  const { apiUrl, httpAdapter } = adapters;
   return {
     ...adapters,
     storage: createMonitoredStorage(adapters.storage),
-    api: createApiClient(adapters.apiUrl, adapters.httpAdapter),
+    api: createApiClient(apiUrl, httpAdapter),
+    queryApi: createApiClient(apiUrl, httpAdapter, QUERY_TIMEOUT_MS),
     queryClient: await createQueryClient(adapters.fileStorage),
+    slowQueriesStore: createStore<readonly string[]>(() => []),
     i18n: await createI18n(selectLanguage(adapters.deviceLanguageCodes)),
     nowStore: createStore(adapters.clock.now),
-    locationStore: createLocationStore(adapters.locationProvider),
+    locationStore: createLocationStore(
+      adapters.locationProvider,
+      adapters.clock
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { ResultAsync } from 'neverthrow';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { ApiClient, ApiResult } from '@/core/api/api-client';
 import type { Board, Schemas } from '@/core/api/types';
@@ -75,7 +75,10 @@ export function useBoardPreviews(
     persist: true,
   });
 
-  const { refetch } = state;
+  const restartRequest = useEffectEvent(async () => {
+    await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+    await state.refetch();
+  });
   const requestSignature = stops
     .map((stop) => JSON.stringify(stop))
     .sort()
@@ -86,11 +89,8 @@ export function useBoardPreviews(
       ![requestSignature, ''].includes(previousSignature.current) &&
       requestSignature !== '';
     previousSignature.current = requestSignature;
-    if (isChangeWhileEnabled)
-      void queryClient
-        .cancelQueries({ queryKey: QUERY_KEY })
-        .then(() => refetch());
-  }, [requestSignature, queryClient, refetch]);
+    if (isChangeWhileEnabled) void restartRequest();
+  }, [requestSignature]);
 
   const packs = useOfflineBoards({
     stops,

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { okAsync, ResultAsync } from 'neverthrow';
 
+import { LARGE_RESPONSE_TIMEOUT_MS } from '@/core/api/api-client';
 import type { AreaId, Schemas } from '@/core/api/types';
 import { type ServerState, useServerQuery } from '@/core/api/use-server-query';
 
@@ -12,7 +13,11 @@ export function useNetwork(areaId: AreaId): ServerState<Schemas['Network']> {
     ...TIMETABLE_DATA,
     queryKey: ['network', areaId],
     request: (api, signal) =>
-      api.get('/network', { query: { areaId }, signal }),
+      api.get('/network', {
+        query: { areaId },
+        signal,
+        timeoutMs: LARGE_RESPONSE_TIMEOUT_MS,
+      }),
   });
 }
 

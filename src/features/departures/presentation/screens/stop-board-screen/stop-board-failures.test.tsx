@@ -88,6 +88,40 @@ test('a refused first request shows the failure and is not repeated before the n
   expect(countBoardRequests(app)).toBe(1);
 });
 
+describe('a first response that takes 15 seconds', () => {
+  let app;
+  beforeEach(async () => {
+    app = await openBoardWithFault({ kind: 'delay', delayMs: 15_000 });
+    await advanceTime(11_000);
+  });
+
+  test('is reported as slow after ten seconds', () => {
+    expect(
+      screen.getByText('This is taking longer than usual')
+    ).toBeOnTheScreen();
+  });
+
+  test('still arrives', async () => {
+    await advanceTime(5000);
+    expect(screen.getByText('Laubegast')).toBeOnTheScreen();
+  });
+
+  test('is replaced by a retry', async () => {
+    app.api.setFault(null, 'GET /departures');
+    await fireEvent.press(screen.getByText('Retry'));
+    await advanceTime(100);
+    expect(screen.getByText('Laubegast')).toBeOnTheScreen();
+  });
+
+  test('is replaced on return from the background', async () => {
+    await setForeground(app, false);
+    app.api.setFault(null, 'GET /departures');
+    await setForeground(app, true);
+    await advanceTime(100);
+    expect(screen.getByText('Laubegast')).toBeOnTheScreen();
+  });
+});
+
 test('a line chip filters the cached rows while offline', async () => {
   const app = await openLoadedBoard();
   app.api.setFault({ kind: 'fail' });
