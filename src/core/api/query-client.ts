@@ -8,6 +8,8 @@ import type { KeyValueStorage } from '@/core/storage/key-value-storage';
 /** Change this when a persisted response changes shape; older caches are dropped. */
 const CACHE_FORMAT_VERSION = '1';
 
+const MAX_STORED_AGE_MS = millisecondsInDay;
+
 /** Creates the query client and restores the responses of the previous run. */
 export async function createQueryClient(
   storage: KeyValueStorage
@@ -27,10 +29,12 @@ export async function createQueryClient(
     queryClient,
     persister: createAsyncStoragePersister({ storage, key: 'query-cache' }),
     buster: CACHE_FORMAT_VERSION,
-    maxAge: millisecondsInDay,
+    maxAge: MAX_STORED_AGE_MS,
     dehydrateOptions: {
+      // Each start restarts `gcTime`, so short sessions would never drop a response.
       shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.persist === true && state.data !== undefined,
+        meta?.persist === true &&
+        Date.now() - state.dataUpdatedAt < MAX_STORED_AGE_MS,
     },
   });
   // An unreadable cache is deleted by the persister; the app starts without it.
