@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
-import type { MapViewProps } from '@/core/map/map-view';
+import type { MapAdapterProps } from '@/core/map/map-view';
 import {
   type Coordinate,
   type Point,
@@ -20,7 +20,7 @@ import { useCamera } from './use-camera';
 import { useMapGestures } from './use-map-gestures';
 
 /** Stands in for the Google map in the browser preview and in tests. */
-export function SvgMap(props: MapViewProps): ReactElement {
+export function SvgMap(props: MapAdapterProps): ReactElement {
   const { padding, basemap, polylines, markers, markerAnimation } = props;
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const registry = useMarkerAnimation(markers, markerAnimation);

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapViewProps } from '@/core/map/map-view';
+import type { MapAdapterProps } from '@/core/map/map-view';
 import {
   type Camera,
   clampZoom,
@@ -40,7 +40,7 @@ export function useCamera({
   camera: target,
   padding,
   onCameraChange,
-}: MapViewProps): CameraController {
+}: MapAdapterProps): CameraController {
   const offsetX = (padding.left - padding.right) / 2;
   const offsetY = (padding.top - padding.bottom) / 2;
   const end = shiftCamera(target, -offsetX, -offsetY);

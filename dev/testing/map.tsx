@@ -21,7 +21,7 @@ export const TRACK_SET = buildTrackSet({
   calls: [buildCall(getFixtureTime(-2)), buildCall(getFixtureTime(2))],
 });
 
-export const NETWORK = {
+const NETWORK = {
   version: '1',
   lines: [
     { ...TRAM_11, description: 'Bühlau – Zschertnitz', shapeIds: ['shape'] },

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import type { Line, Mode } from '@/core/api/types';
 import {
-  COMPACT_FONT_SCALE_LIMIT,
   getReadableTextColor,
   opacities,
   radii,
   spacing,
+  useFontScale,
 } from '@/core/theme';
 
 import { Text } from './text';
@@ -60,10 +60,7 @@ export function LineBadge({
   size = 'medium',
   dimmed,
 }: Props): ReactElement {
-  const scale = Math.min(
-    Math.max(useWindowDimensions().fontScale, 1),
-    COMPACT_FONT_SCALE_LIMIT
-  );
+  const scale = useFontScale();
   const height = SIZES[size].height * scale;
   const textLines = splitLabel(label);
   const isNarrow = textLines.length > 1 || label.length > SHORT_LABEL_LENGTH;

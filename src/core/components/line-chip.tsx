@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Line } from '@/core/api/types';
 import { createThemedStyles, radii, sizes, spacing } from '@/core/theme';
+import { useDescribeLine } from '@/core/transit/use-describe-line';
 
 import { Icon } from './icon';
 import { LineBadge } from './line-badge';
@@ -25,14 +25,14 @@ export function LineChip({
   dimmed,
   onPress,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const describeLine = useDescribeLine();
   const styles = useStyles();
   return (
     <Touchable
       testID={`line-chip-${line.shortName}`}
       role="checkbox"
       aria-checked={selected}
-      aria-label={`${t(`modes.${line.mode}`)} ${line.shortName}`}
+      aria-label={describeLine(line)}
       onPress={onPress}
       style={styles.target}
     >

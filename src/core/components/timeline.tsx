@@ -1,9 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { opacities, radii, spacing, useColors } from '@/core/theme';
+import {
+  opacities,
+  radii,
+  spacing,
+  useColors,
+  useFontScale,
+} from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
 import { getDelayMinutes } from '@/core/transit/countdown';
 
@@ -23,10 +29,7 @@ const ROW_PADDING = 11;
 const DOT_CENTER = ROW_PADDING + 11;
 
 function useTimeColumnWidth(): number {
-  return (
-    TIME_COLUMN_WIDTH *
-    Math.min(Math.max(useWindowDimensions().fontScale, 1), FONT_SCALE_LIMIT)
-  );
+  return TIME_COLUMN_WIDTH * useFontScale(FONT_SCALE_LIMIT);
 }
 
 interface PlatformProps {
@@ -37,7 +40,7 @@ interface PlatformProps {
 }
 
 /** Shows the platform, and after a change the planned one struck through. */
-export function PlatformPill({
+function PlatformPill({
   platform,
   plannedPlatform,
   isRail,

@@ -46,7 +46,7 @@ export interface MarkerAnimation {
 }
 
 /** The contract of the Google map on phones and of the preview's SVG map. */
-export interface MapViewProps {
+export interface MapAdapterProps {
   /**
    * The initial camera. The map moves to each later object; gestures move it
    * freely in between.

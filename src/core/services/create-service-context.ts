@@ -2,7 +2,7 @@ import { type Context, createContext, useContext } from 'react';
 
 /**
  * Creates the context that hands a feature its services, and the hook that
- * reads it. `src/services.tsx` builds the services and provides the contexts.
+ * reads it. `src/services.ts` builds the services, and `ServicesProvider` provides them.
  */
 export function createServiceContext<T>(
   name: string

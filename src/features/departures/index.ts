@@ -1,4 +1,4 @@
-export { type BoardRow, listBoardRows, toggleLine } from './domain/board-rows';
+export { type BoardRow, listBoardRows } from './domain/board-rows';
 export { LineFilterChips } from './presentation/components/line-filter-chips';
 export { useBoard } from './presentation/use-board';
 export { useDepartureSentence } from './presentation/use-departure-sentence';

@@ -1,13 +1,5 @@
-export type {
-  FavouritesState,
-  FavouritesStore,
-  FavouriteStop,
-} from './data/favourites-store';
-export {
-  type Favourite,
-  favouriteSchema,
-  listFavourites,
-} from './domain/favourite';
+export type { FavouritesStore, FavouriteStop } from './data/favourites-store';
+export { type Favourite, listFavourites } from './domain/favourite';
 export { FavouriteOrderList } from './presentation/favourite-order-list';
 export { StarButton } from './presentation/star-button';
 export {

@@ -1,6 +1,5 @@
-export type { SettingsState, SettingsStore } from './data/settings-store';
-export { type Area, AREA_IDS, AREAS } from './domain/areas';
-export { type Settings, settingsSchema } from './domain/settings';
-export { AreaMap } from './presentation/area-map';
+export type { SettingsStore } from './data/settings-store';
+export { AREA_IDS, AREAS } from './domain/areas';
 export { AreaChip } from './presentation/area-picker';
+export { AreaSketch } from './presentation/area-sketch';
 export { useSetting, useUpdateSettings } from './presentation/use-settings';

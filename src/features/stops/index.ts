@@ -1,6 +1,5 @@
-export type { NearbyStop, StopCatalog } from './domain/stop-catalog';
+export type { NearbyStop } from './domain/stop-catalog';
 export { AccessBadges } from './presentation/access-badges';
-export { LiftPill, StepFreePill } from './presentation/access-pills';
 export { StopCatalogPlaceholder } from './presentation/stop-catalog-placeholder';
 export { StopSearchResults } from './presentation/stop-search-results';
 export { useLiftSummary, useStopAccess } from './presentation/use-stop-access';

@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Text } from 'react-native';
 
-import type { MapMarker, MapViewProps } from '@/core/map/map-view';
+import type { MapAdapterProps, MapMarker } from '@/core/map/map-view';
 import { getBasemap } from '@/features/map/domain/appearance';
 
 import { GoogleMap } from '.';
@@ -54,7 +54,7 @@ const MARKER: MapMarker = {
   accessibilityLabel: 'Tram 11',
 };
 
-const PROPS: MapViewProps = {
+const PROPS: MapAdapterProps = {
   camera: { center: { lat: 51, lon: 13 }, zoom: 14 },
   padding: { top: 1, right: 2, bottom: 3, left: 4 },
   basemap: getBasemap('standard', 'dark'),
@@ -78,10 +78,10 @@ const getProps = (kind: keyof typeof mockNative) =>
 const advanceTime = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-async function renderMap(props: Partial<MapViewProps> = {}) {
+async function renderMap(props: Partial<MapAdapterProps> = {}) {
   const { rerender } = await render(<GoogleMap {...PROPS} {...props} />);
   await act(() => getProps('map').onMapReady());
-  async function updateProps(nextProps: Partial<MapViewProps>) {
+  async function updateProps(nextProps: Partial<MapAdapterProps>) {
     await advanceTime(100);
     mockNative.marker.redraw.mockClear();
     await rerender(<GoogleMap {...PROPS} {...nextProps} />);

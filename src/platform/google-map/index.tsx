@@ -7,7 +7,7 @@ import NativeMapView, {
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapMarker, MapViewProps } from '@/core/map/map-view';
+import type { MapAdapterProps, MapMarker } from '@/core/map/map-view';
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from '@/core/map/projection';
 import { useMarkerAnimation } from '@/core/map/use-marker-animation';
 
@@ -39,7 +39,7 @@ export function GoogleMap({
   onCameraChange,
   onMarkerPress,
   onPress,
-}: MapViewProps): React.JSX.Element {
+}: MapAdapterProps): React.JSX.Element {
   const mapRef = useRef<NativeMapView>(null);
   const [initialCamera] = useState(() => toNativeCamera(camera));
   const [isReady, setIsReady] = useState(false);

@@ -8,7 +8,7 @@ import { useLanguage } from '@/core/i18n/use-language';
 import { useHardwareBack } from '@/core/navigation/use-hardware-back';
 
 import type { LinkRequest } from '../data/auth-client';
-import { FailureBanner } from './failure-banner';
+import { AccountFailureBanner } from './account-failure-banner';
 import { MessageScreen } from './message-screen';
 import { useAccountServices } from './use-account';
 import { useRequest } from './use-request';
@@ -41,7 +41,7 @@ export function LinkSentScreen({ request, onBack }: Props): ReactElement {
       onBack={onBack}
       footer={
         <>
-          <FailureBanner failure={failure} />
+          <AccountFailureBanner failure={failure} />
           {wasResent && (
             <Banner tone="accent" icon={Check} title={t('linkSent.resent')} />
           )}

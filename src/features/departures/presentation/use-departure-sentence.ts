@@ -4,6 +4,7 @@ import { formatClockTime } from '@/core/time/berlin-time';
 import { getDelayMinutes } from '@/core/transit/countdown';
 import { getPlatformKey } from '@/core/transit/modes';
 import { useCountdown } from '@/core/transit/use-countdown';
+import { useDescribeLine } from '@/core/transit/use-describe-line';
 
 import { type BoardRow, hasPlatformChanged } from '../domain/board-rows';
 
@@ -14,6 +15,7 @@ export function useDepartureSentence({
   expectedTime,
 }: Omit<BoardRow, 'key'>): string {
   const { t } = useTranslation(['common', 'departures']);
+  const describeLine = useDescribeLine();
   const countdown = useCountdown(expectedTime);
   const { origin, headsign, platform, cancelled } = departure;
 
@@ -29,7 +31,7 @@ export function useDepartureSentence({
   const service = t(
     origin ? 'departures:row.spokenArrival' : 'departures:row.spokenDeparture',
     {
-      line: `${t(`modes.${line.mode}`)} ${departure.tripName ?? line.shortName}`,
+      line: describeLine(line, departure.tripName),
       place: origin ?? headsign,
       time: describeTime(),
     }

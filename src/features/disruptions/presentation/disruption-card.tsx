@@ -6,6 +6,7 @@ import type { Disruption } from '@/core/api/types';
 import { Card, LineBadge, Text, Touchable } from '@/core/components';
 import { spacing, useNarrowLayout } from '@/core/theme';
 import { useNow } from '@/core/time/use-now';
+import { useDescribeLine } from '@/core/transit/use-describe-line';
 
 import { listRemainingPeriods } from '../domain/validity';
 import { SeverityPill } from './severity';
@@ -20,7 +21,8 @@ interface Props {
 }
 
 export function DisruptionCard({ disruption, onPress }: Props): ReactElement {
-  const { t } = useTranslation(['disruptions', 'common']);
+  const { t } = useTranslation('disruptions');
+  const describeLine = useDescribeLine();
   const now = useNow();
   const { summarizePeriod } = usePeriodFormat(now);
   const { title, severity, lines } = disruption;
@@ -31,9 +33,7 @@ export function DisruptionCard({ disruption, onPress }: Props): ReactElement {
   const spokenParts = [
     t(`severity.${severity}`),
     title,
-    ...lines.map(
-      (line) => `${t(`common:modes.${line.mode}`)} ${line.shortName}`
-    ),
+    ...lines.map((line) => describeLine(line)),
     validity,
   ];
 

@@ -8,7 +8,7 @@ import {
 import { MODES_BY_PRIORITY } from './mode-groups';
 import { decodePolyline } from './path';
 
-export const MAX_LINE_SHAPES = 300;
+const MAX_LINE_SHAPES = 300;
 
 export interface LineShape {
   readonly id: string;

@@ -86,7 +86,7 @@ function overlapsAny(box: Box, others: readonly Box[], gap: number): boolean {
   return false;
 }
 
-interface Dot extends Box {
+interface StopDot extends Box {
   readonly stop: MapStop;
   readonly label: string;
 }
@@ -95,8 +95,8 @@ function placeDots(
   stops: readonly MapStop[],
   obstacles: readonly Box[],
   { zoom, stopSpacing, labelKind }: StopLayoutOptions
-): Dot[] {
-  const dots: Dot[] = [];
+): StopDot[] {
+  const dots: StopDot[] = [];
   const placedKeys = new Set<string>();
   for (const stop of stops) {
     const label = getStopLabel(stop, labelKind, stops[0]?.town);

@@ -1,11 +1,11 @@
 import type { ComponentType } from 'react';
 
-import type { MapViewProps } from '@/core/map/map-view';
+import type { MapAdapterProps } from '@/core/map/map-view';
 import { createServiceContext } from '@/core/services/create-service-context';
 
 export interface MapServices {
   /** Null in a build without a Google Maps key. */
-  readonly MapView: ComponentType<MapViewProps> | null;
+  readonly MapView: ComponentType<MapAdapterProps> | null;
 }
 
 export const [MapServicesContext, useMapServices] =

@@ -7,7 +7,7 @@ import TramFront from 'lucide-react-native/icons/tram-front';
 
 import type { Mode } from '@/core/api/types';
 
-export const MODE_ICONS: Readonly<Record<Mode, LucideIcon>> = {
+export const ICONS_BY_MODE: Readonly<Record<Mode, LucideIcon>> = {
   tram: TramFront,
   bus: BusFront,
   coach: BusFront,

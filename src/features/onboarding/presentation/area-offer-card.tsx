@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Text } from '@/core/components';
 import { spacing } from '@/core/theme';
-import { AreaMap } from '@/features/settings';
+import { AreaSketch } from '@/features/settings';
 
 import type { AreaOffer } from './use-area-offer';
 
@@ -17,7 +17,7 @@ export function AreaOfferCard({
   return (
     <Card testID="area-offer" role="alert" style={styles.card}>
       <View style={styles.row}>
-        <AreaMap areaId={offer.areaId} selected />
+        <AreaSketch areaId={offer.areaId} selected />
         <View style={styles.texts}>
           <Text variant="cardTitle">{t('areaOffer.title')}</Text>
           <Text variant="detail" color="textMuted">

@@ -10,7 +10,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '@/core/components';
 import { useColors } from '@/core/theme';
 
-import { useDescribeFailure } from '../failure-banner';
+import { useDescribeFailure } from '../account-failure-banner';
 import { MessageScreen } from '../message-screen';
 import { useAccountServices } from '../use-account';
 import { useRequest } from '../use-request';

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { isInsideBounds } from '@/core/geo/distance';
 import { openStopBoard } from '@/core/navigation/routes';
-import { COMPACT_FONT_SCALE_LIMIT, palettes } from '@/core/theme';
+import { palettes, useFontScale } from '@/core/theme';
 
 import { getDetailLevel } from '../../domain/detail-level';
 import type { LabelKind, MapStop } from '../../domain/stop-labels';
@@ -34,10 +33,7 @@ export function useStopMarkers(
 ): CanvasMarker[] {
   const { t } = useTranslation('map');
   const scheme = useMapAppearance().basemap.isDark ? 'dark' : 'light';
-  const fontScale = Math.min(
-    Math.max(useWindowDimensions().fontScale, 1),
-    COMPACT_FONT_SCALE_LIMIT
-  );
+  const fontScale = useFontScale();
 
   return useMemo(() => {
     const detail = getDetailLevel(zoom);

@@ -7,7 +7,7 @@ import { getBadgeRadius } from '@/core/components';
 import { fonts, getReadableTextColor, palettes, radii } from '@/core/theme';
 
 import type { VehicleStyle } from '../../domain/appearance';
-import { MODE_ICONS } from '../mode-icons';
+import { ICONS_BY_MODE } from '../mode-icons';
 import { MARKER_SHADOW } from './canvas-marker';
 
 export const VEHICLE_FRAME_SIZE = 52;
@@ -117,7 +117,7 @@ function getDiscFontSize(name: string): number {
 function VehicleSymbol(props: VehicleGlyphProps): ReactElement {
   const { variant, name, mode, color, bearing } = props;
   const foreground = getReadableTextColor(color);
-  const ModeIcon = MODE_ICONS[mode];
+  const ModeIcon = ICONS_BY_MODE[mode];
   const isLongName = name.length > 3;
 
   switch (variant) {

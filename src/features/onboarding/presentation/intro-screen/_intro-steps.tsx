@@ -16,7 +16,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@/core/i18n/languages';
 import { createThemedStyles, spacing } from '@/core/theme';
 import {
   AREA_IDS,
-  AreaMap,
+  AreaSketch,
   useSetting,
   useUpdateSettings,
 } from '@/features/settings';
@@ -89,7 +89,7 @@ export function IntroAreaStep(): ReactElement {
               style={[cardStyles.card, isSelected && cardStyles.selected]}
             >
               <RadioRow
-                leading={<AreaMap areaId={areaId} selected={isSelected} />}
+                leading={<AreaSketch areaId={areaId} selected={isSelected} />}
                 title={t(`settings:areas.${areaId}.name`)}
                 subtitle={t(`settings:areas.${areaId}.towns`)}
                 selected={isSelected}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, ListCard, ListRow } from '@/core/components';
 
-import { FailureBanner } from '../../failure-banner';
+import { AccountFailureBanner } from '../../account-failure-banner';
 import { useAccountServices } from '../../use-account';
 import { useRequest } from '../../use-request';
 
@@ -68,7 +68,7 @@ export function AccountActions({
         }
         onCancel={closeDialog}
       >
-        <FailureBanner failure={failure} />
+        <AccountFailureBanner failure={failure} />
       </ConfirmDialog>
     </>
   );

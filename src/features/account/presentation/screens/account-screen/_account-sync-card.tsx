@@ -17,7 +17,7 @@ import { formatClockTime } from '@/core/time/berlin-time';
 import { useFavourites } from '@/features/favourites';
 
 import type { SyncProgress } from '../../../data/sync-store';
-import { useDescribeFailure } from '../../failure-banner';
+import { useDescribeFailure } from '../../account-failure-banner';
 import { useAccountServices } from '../../use-account';
 
 const APPEARANCES = {

@@ -12,7 +12,7 @@ import {
   validateNewPassword,
   validatePassword,
 } from '../../../domain/credentials';
-import { FailureBanner } from '../../failure-banner';
+import { AccountFailureBanner } from '../../account-failure-banner';
 import { PasswordField } from '../../password-field';
 import { useAccountServices } from '../../use-account';
 import { useRequest } from '../../use-request';
@@ -110,7 +110,7 @@ export function PasswordForm({ email, onStepChange }: Props): ReactElement {
           }}
           onSubmitEditing={savePassword}
         />
-        <FailureBanner failure={failure} />
+        <AccountFailureBanner failure={failure} />
         <Button
           label={t('password.save')}
           loading={pending === 'save'}

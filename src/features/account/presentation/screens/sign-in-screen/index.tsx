@@ -8,7 +8,7 @@ import { Button, Header, Screen, Text } from '@/core/components';
 import { sizes, spacing } from '@/core/theme';
 import { PlusGate } from '@/features/plus';
 
-import { FailureBanner } from '../../failure-banner';
+import { AccountFailureBanner } from '../../account-failure-banner';
 import { LinkSentScreen } from '../../link-sent-screen';
 import { useCanSignIn } from '../../use-account';
 import { SignInFields } from './_sign-in-fields';
@@ -51,7 +51,7 @@ export function SignInScreen(): ReactElement {
       </Text>
       <View style={styles.form}>
         <SignInFields form={form} action={mainAction} />
-        <FailureBanner failure={form.failure} />
+        <AccountFailureBanner failure={form.failure} />
         <Button label={t(`${mode}.title`)} {...getButtonProps(mainAction)} />
       </View>
       {isSignUp ? (

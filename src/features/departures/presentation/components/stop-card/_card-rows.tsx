@@ -7,7 +7,7 @@ import { Skeleton, Text } from '@/core/components';
 import { sizes, spacing } from '@/core/theme';
 
 import { useUpcomingRows } from '../../use-upcoming-rows';
-import { DepartureRow } from '../departure-row';
+import { DepartureListItem } from '../departure-list-item';
 
 const ROW_COUNT = 3;
 
@@ -53,7 +53,7 @@ export function CardRows({
   return rows
     .slice(0, ROW_COUNT)
     .map(({ key, ...row }) => (
-      <DepartureRow key={key} {...row} isStale={isStale} compact />
+      <DepartureListItem key={key} {...row} isStale={isStale} compact />
     ));
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { LiftStatus } from '@/core/api/types';
-import type { ServerState } from '@/core/api/use-server-query';
+import { hasFailed, type ServerState } from '@/core/api/use-server-query';
 import { Card, Text, Touchable } from '@/core/components';
 import { openStopBoard } from '@/core/navigation/routes';
 import { spacing } from '@/core/theme';
@@ -65,10 +65,10 @@ export function StopCard({
         />
       );
     if (board === null) return <CardNote text={t('removedStop.title')} />;
-    return previews.status === 'loading' || previews.status === 'ready' ? (
-      <CardSkeleton />
-    ) : (
+    return hasFailed(previews) ? (
       <CardNote text={t('card.noData')} />
+    ) : (
+      <CardSkeleton />
     );
   }
 

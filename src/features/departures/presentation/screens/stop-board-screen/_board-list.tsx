@@ -12,7 +12,7 @@ import {
 } from '@/core/components';
 import { AdRow } from '@/features/plus';
 
-import { DepartureRow } from '../../components/departure-row';
+import { DepartureListItem } from '../../components/departure-list-item';
 import type { TypedBoard } from '../../use-board';
 import { useUpcomingRows } from '../../use-upcoming-rows';
 
@@ -64,7 +64,7 @@ export function BoardList({
     <>
       <ListCard>
         {rows.map(({ key, ...row }) => (
-          <DepartureRow key={key} {...row} isStale={isStale} />
+          <DepartureListItem key={key} {...row} isStale={isStale} />
         ))}
       </ListCard>
       {onLater && (

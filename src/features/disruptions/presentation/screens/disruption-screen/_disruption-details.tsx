@@ -16,6 +16,7 @@ import {
 import { openStopBoard } from '@/core/navigation/routes';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/core/theme';
 import { useNow } from '@/core/time/use-now';
+import { useDescribeLine } from '@/core/transit/use-describe-line';
 import { useStopCatalog } from '@/features/stops';
 
 import { hasStarted, listRemainingPeriods } from '../../../domain/validity';
@@ -27,7 +28,8 @@ export function DisruptionDetails({
 }: {
   readonly disruption: Disruption;
 }): ReactElement {
-  const { t } = useTranslation(['disruptions', 'common']);
+  const { t } = useTranslation('disruptions');
+  const describeLine = useDescribeLine();
   const now = useNow();
   const { describePeriod } = usePeriodFormat(now);
   const { getStop } = useStopCatalog();
@@ -61,11 +63,7 @@ export function DisruptionDetails({
         <Section title={t('detail.lines', { count: lines.length })}>
           <Card style={styles.lines}>
             {lines.map((line) => (
-              <View
-                key={line.id}
-                accessible
-                aria-label={`${t(`common:modes.${line.mode}`)} ${line.shortName}`}
-              >
+              <View key={line.id} accessible aria-label={describeLine(line)}>
                 <LineBadge line={line} size="large" />
               </View>
             ))}

@@ -15,6 +15,7 @@ import {
 import { createThemedStyles, radii, sizes, spacing } from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
 import { getExpectedTime } from '@/core/transit/countdown';
+import { useDescribeLine } from '@/core/transit/use-describe-line';
 
 import { qualifyStopName } from '../../../domain/stop-labels';
 
@@ -39,7 +40,8 @@ export function JourneySummary({
   legIndex,
   onLegSelect,
 }: Props): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation('map');
+  const describeLine = useDescribeLine();
   const styles = useStyles();
   const { legs } = journey;
   const selectedLeg = legIndex === undefined ? undefined : legs[legIndex];
@@ -77,9 +79,7 @@ export function JourneySummary({
             role="checkbox"
             aria-checked={index === legIndex}
             aria-label={t('journey.leg', {
-              name: ride
-                ? `${t(`common:modes.${ride.line.mode}`)} ${ride.line.shortName}`
-                : t('journey.walk'),
+              name: ride ? describeLine(ride.line) : t('journey.walk'),
               from: getName(from),
               to: getName(to),
             })}

@@ -25,13 +25,13 @@ import { useMapLayout } from './_use-map-layout';
 import { useLinePolylines, useNetworkStopMarkers } from './_use-network-layer';
 import { useVehicleLayer } from './_use-vehicle-layer';
 
-const INITIAL_ZOOM = 14.8;
+const DEFAULT_ZOOM = 14.8;
 const CLOSE_ZOOM = 15.5;
 
 function getInitialCamera(areaId: AreaId, position: Position | null): Camera {
   const { bounds, center } = AREAS[areaId];
   const isInArea = position && isInsideBounds(position, bounds);
-  return { center: isInArea ? position : center, zoom: INITIAL_ZOOM };
+  return { center: isInArea ? position : center, zoom: DEFAULT_ZOOM };
 }
 
 export function LiveMap({ areaId }: { readonly areaId: AreaId }): ReactElement {

@@ -7,7 +7,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ServerState } from '@/core/api/use-server-query';
+import { hasFailed, type ServerState } from '@/core/api/use-server-query';
 import { Banner, FailureBanner, IconButton } from '@/core/components';
 import type { Position } from '@/core/geo/distance';
 import { useLocation } from '@/core/location/use-location';
@@ -53,9 +53,7 @@ export function MapControls({
   const location = useLocation();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [hasLocationNotice, setHasLocationNotice] = useState(false);
-  const failedRequest = requests.find(
-    ({ status }) => status !== 'loading' && status !== 'ready'
-  );
+  const failedRequest = requests.find(hasFailed);
   const isFiltered = modeFilter.length > 0;
 
   useEffect(() => {

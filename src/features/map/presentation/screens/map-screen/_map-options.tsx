@@ -15,14 +15,14 @@ import {
 } from '../../../domain/appearance';
 import { MODE_GROUPS, type ModeGroup } from '../../../domain/mode-groups';
 import { useMapAppearance } from '../../hooks/use-map-appearance';
-import { MODE_ICONS } from '../../mode-icons';
+import { ICONS_BY_MODE } from '../../mode-icons';
 import { StyleTile } from './_style-tile';
 
 const GROUP_ICONS = {
-  tram: MODE_ICONS.tram,
-  bus: MODE_ICONS.bus,
-  train: MODE_ICONS.regional_rail,
-  other: MODE_ICONS.ferry,
+  tram: ICONS_BY_MODE.tram,
+  bus: ICONS_BY_MODE.bus,
+  train: ICONS_BY_MODE.regional_rail,
+  other: ICONS_BY_MODE.ferry,
 };
 
 interface Props {

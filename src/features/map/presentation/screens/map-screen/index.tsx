@@ -7,7 +7,7 @@ import { MapUnavailable } from '../../map-unavailable';
 import { LiveMap } from './_live-map';
 
 /** The Map tab. A change of area starts it afresh at that area's centre. */
-export function MapScreen(): ReactElement {
+export function MapTabScreen(): ReactElement {
   const areaId = useSetting('areaId');
   return useMapServices().MapView ? (
     <LiveMap key={areaId} areaId={areaId} />

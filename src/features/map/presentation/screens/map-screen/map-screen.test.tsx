@@ -7,13 +7,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { getBasemap } from '../../../domain/appearance';
-import { MapScreen } from '.';
+import { MapTabScreen } from '.';
 
 const VEHICLE_LABEL = 'Tram 11 to Zschertnitz';
 
 async function renderMap(adapters = {}) {
   const app = await createMapTestApp(adapters);
-  await app.render(<MapScreen />);
+  await app.render(<MapTabScreen />);
   await advanceTime(200);
   return app;
 }

@@ -23,7 +23,7 @@ export function useDescribeFailure(): (failure: ApiFailure) => string {
     );
 }
 
-export function FailureBanner({
+export function AccountFailureBanner({
   failure,
 }: {
   readonly failure: ApiFailure | undefined;

@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** A small map of Saxony that marks one area. */
-export function AreaMap({ areaId, selected }: Props): ReactElement {
+export function AreaSketch({ areaId, selected }: Props): ReactElement {
   const colors = useColors();
   const markColor = selected ? colors.accent : colors.textMuted;
   return (

@@ -25,7 +25,7 @@ interface Props extends Omit<BoardRow, 'key'> {
 }
 
 /** One departure or arrival, which opens its trip. */
-export const DepartureRow = memo(function DepartureRow(
+export const DepartureListItem = memo(function DepartureListItem(
   props: Props
 ): ReactElement {
   const { departure, line, expectedTime, isStale, compact } = props;
