@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
 import {
   opacities,
@@ -27,6 +28,7 @@ const DOT_DIAMETER = 16;
 const RAIL_WIDTH = 6;
 const ROW_PADDING = 11;
 const DOT_CENTER = ROW_PADDING + 11;
+const DOTTED_RAIL_PITCH = DOT_CENTER / 3;
 
 function useTimeColumnWidth(): number {
   return TIME_COLUMN_WIDTH * useFontScale(FONT_SCALE_LIMIT);
@@ -64,14 +66,41 @@ function PlatformPill({
   );
 }
 
-interface TimelineStopProps extends PlatformProps {
+interface RailProps {
+  readonly color: string | undefined;
+  readonly position: 'first' | 'middle' | 'last';
+  /** Marks a walk. */
+  readonly isDotted?: boolean;
+}
+
+function Rail({ color, position, isDotted }: RailProps): ReactElement {
+  const style = [styles.rail, styles[position]];
+  if (!isDotted) return <View style={[style, { backgroundColor: color }]} />;
+  return (
+    <View style={style}>
+      <Svg width={RAIL_WIDTH} height="100%" style={StyleSheet.absoluteFill}>
+        <Line
+          x1={RAIL_WIDTH / 2}
+          x2={RAIL_WIDTH / 2}
+          y1={DOTTED_RAIL_PITCH / 2}
+          y2="100%"
+          stroke={color}
+          strokeWidth={RAIL_WIDTH - 2}
+          strokeLinecap="round"
+          strokeDasharray={[0.01, DOTTED_RAIL_PITCH]}
+        />
+      </Svg>
+    </View>
+  );
+}
+
+interface TimelineStopProps extends PlatformProps, RailProps {
   readonly name: string;
   readonly subtitle?: string;
   readonly plannedTime: string;
   readonly delaySec: number | null;
   /** The line's colour. */
   readonly color: string;
-  readonly position: 'first' | 'middle' | 'last';
   readonly isPast?: boolean;
   readonly isCancelled?: boolean;
   readonly isEmphasized?: boolean;
@@ -130,9 +159,7 @@ export function TimelineStop(props: TimelineStopProps): ReactElement {
         {!isCancelled && <DelayText delaySec={delaySec} />}
       </View>
       <View style={[styles.railColumn, isPast && styles.past]}>
-        <View
-          style={[styles.rail, styles[position], { backgroundColor: color }]}
-        />
+        <Rail color={color} position={position} isDotted={props.isDotted} />
         <View
           style={[
             styles.dot,
@@ -167,8 +194,8 @@ export function TimelineStop(props: TimelineStopProps): ReactElement {
   );
 }
 
-interface TimelineSegmentProps {
-  /** The rail's colour. Without it there is no rail, as on a walk. */
+interface TimelineSegmentProps extends Pick<RailProps, 'isDotted'> {
+  /** The rail's colour. Without it there is no rail, as at a transfer. */
   readonly color?: string;
   /** Drawn in the rail's column. */
   readonly icon?: LucideIcon;
@@ -178,6 +205,7 @@ interface TimelineSegmentProps {
 /** Content between two stops, aligned with their names. */
 export function TimelineSegment({
   color,
+  isDotted,
   icon,
   children,
 }: TimelineSegmentProps): ReactElement {
@@ -185,9 +213,7 @@ export function TimelineSegment({
     <View style={styles.row}>
       <View style={{ width: useTimeColumnWidth() }} />
       <View style={styles.railColumn}>
-        <View
-          style={[styles.rail, styles.middle, { backgroundColor: color }]}
-        />
+        <Rail color={color} position="middle" isDotted={isDotted} />
         {icon && <Icon icon={icon} size={DOT_DIAMETER} color="textMuted" />}
       </View>
       <View style={styles.content}>{children}</View>
