@@ -1,7 +1,6 @@
 export type { OfflineStore } from './data/offline-store';
 export { overlayLiveBoard } from './domain/live-overlay';
 export {
-  type OfflineBoards,
   useOfflineBoards,
   usePackIndex,
   usePacks,

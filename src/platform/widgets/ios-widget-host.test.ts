@@ -38,7 +38,9 @@ function listTexts(node) {
 async function publishWidget() {
   const app = await createWidgetApp({ widgetHost: iosWidgetHost });
   app.services.favourites.getState().addFavourite(DRESDEN_HBF);
-  await app.services.widgets.updateWidgets();
+  const update = app.services.widgets.updateWidgets();
+  await jest.advanceTimersByTimeAsync(1000);
+  await update;
 
   const widget = createWidget.mock.results.at(-1).value;
   const [entries] = widget.updateTimeline.mock.lastCall;

@@ -28,12 +28,11 @@ const STYLE_PROPS = {
 
 export const iosWidgetHost: WidgetHost = {
   async publishSnapshot(snapshot) {
-    const entries = buildWidgetTimeline(snapshot).map(
-      ({ time, contents, fallback }) => ({
-        date: new Date(time),
-        props: { ...STYLE_PROPS, contents, fallback },
-      })
-    );
+    const timeline = await buildWidgetTimeline(snapshot);
+    const entries = timeline.map(({ time, contents, fallback }) => ({
+      date: new Date(time),
+      props: { ...STYLE_PROPS, contents, fallback },
+    }));
     const stopOptions = snapshot.sources.map(({ stopId, name, town }) => ({
       value: stopId,
       name,

@@ -13,15 +13,15 @@ import {
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
-export type PackFailure = 'download' | 'storage' | 'stopMissing';
+type PackFailure = 'download' | 'storage' | 'stopMissing';
 
-export interface DownloadProgress {
+interface DownloadProgress {
   readonly stopId: string;
   readonly doneCount: number;
   readonly totalCount: number;
 }
 
-export interface OfflineState {
+interface OfflineState {
   readonly packs: PackIndex;
   /** Why a stop's last download failed, by stop ID. */
   readonly failures: Readonly<Record<string, PackFailure | undefined>>;

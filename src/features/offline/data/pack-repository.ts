@@ -16,7 +16,7 @@ const packInfoSchema = z.object({
   sizeBytes: z.number(),
 });
 
-export type PackInfo = Readonly<z.infer<typeof packInfoSchema>>;
+type PackInfo = Readonly<z.infer<typeof packInfoSchema>>;
 
 /** The stored packs by stop ID. */
 export type PackIndex = Readonly<Record<string, PackInfo>>;

@@ -34,6 +34,12 @@ test("a stored pack yields the response's departures", () => {
   expect(board.departures).toEqual(response.departures);
 });
 
+test('a pack with a damaged call is refused', () => {
+  const calls = [...pack.calls, [null, 0, 'trip']];
+
+  expect(packSchema.safeParse({ ...pack, calls }).success).toBe(false);
+});
+
 test('a departure stays for 60 seconds after its time', () => {
   const plannedTime = FIXTURE_TIME + 8 * millisecondsInMinute;
 

@@ -51,8 +51,24 @@ const variantSchema = z.object({
   serviceDate: z.string(),
 });
 
-/** Planned time in epoch milliseconds, index into `variants`, trip ID. */
-const callSchema = z.tuple([z.number(), z.number(), z.string()]);
+type Variant = z.infer<typeof variantSchema>;
+
+/** `plannedTime` is in epoch milliseconds. */
+type Call = [plannedTime: number, variantIndex: number, tripId: string];
+
+function isCall(value: unknown): value is Call {
+  return (
+    Array.isArray(value) &&
+    typeof value[0] === 'number' &&
+    typeof value[1] === 'number' &&
+    typeof value[2] === 'string'
+  );
+}
+
+// A busy stop has over 10,000 calls. `z.tuple` would block the UI while it checks them.
+const callsSchema = z.custom<Call[]>(
+  (value) => Array.isArray(value) && value.every(isCall)
+);
 
 /** A stop's timetable for seven days, in a fraction of the API response's size. */
 export const packSchema = z.object({
@@ -64,40 +80,34 @@ export const packSchema = z.object({
   downloadedAt: z.number(),
   variants: z.array(variantSchema),
   /** By planned time. */
-  calls: z.array(callSchema),
+  calls: callsSchema,
 });
 
 export type Pack = z.infer<typeof packSchema>;
+
+function toVariant(departure: Departure): Variant {
+  return {
+    lineId: departure.lineId,
+    tripName: departure.tripName,
+    headsign: departure.headsign,
+    direction: departure.direction,
+    platform: departure.platform,
+    stepFree: departure.stepFree,
+    stopSequence: departure.stopSequence,
+    serviceDate: departure.serviceDate,
+  };
+}
 
 export function createPack(
   response: Schemas['OfflinePack'],
   downloadedAt: number
 ): Pack {
   const { stop, lines, validFrom, validTo } = response;
-  const variants: Pack['variants'] = [];
+  const variants: Variant[] = [];
   const variantIndexes = new Map<string, number>();
 
-  const calls = response.departures.map((departure): Pack['calls'][number] => {
-    const {
-      lineId,
-      tripName,
-      headsign,
-      direction,
-      platform,
-      stepFree,
-      stopSequence,
-      serviceDate,
-    } = departure;
-    const variant = {
-      lineId,
-      tripName,
-      headsign,
-      direction,
-      platform,
-      stepFree,
-      stopSequence,
-      serviceDate,
-    };
+  const calls = response.departures.map((departure): Call => {
+    const variant = toVariant(departure);
     const key = JSON.stringify(variant);
     const variantIndex = variantIndexes.get(key) ?? variants.push(variant) - 1;
     variantIndexes.set(key, variantIndex);
@@ -129,7 +139,7 @@ export function hasPackExpired(
   return getBerlinDate(now) > validTo;
 }
 
-export interface PackQuery {
+interface PackQuery {
   readonly time: number;
   /** Empty for all lines. */
   readonly lineIds: readonly string[];
@@ -137,7 +147,7 @@ export interface PackQuery {
 }
 
 /** Finds, by binary search, the index of the first call that has not departed at `time`. */
-function findFirstCallIndex(calls: Pack['calls'], time: number): number {
+function findFirstCallIndex(calls: readonly Call[], time: number): number {
   let low = 0;
   let high = calls.length;
   while (low < high) {
@@ -154,9 +164,11 @@ export function getPackBoard(
   { time, lineIds, limit }: PackQuery
 ): Board {
   const departures: Departure[] = [];
-  const upcomingCalls = pack.calls.slice(findFirstCallIndex(pack.calls, time));
-  for (const [plannedTime, variantIndex, tripId] of upcomingCalls) {
-    if (departures.length === limit) break;
+  let index = findFirstCallIndex(pack.calls, time);
+  while (departures.length < limit) {
+    const call = pack.calls[index++];
+    if (!call) break;
+    const [plannedTime, variantIndex, tripId] = call;
     const variant = pack.variants[variantIndex];
     if (!variant) continue;
     if (lineIds.length > 0 && !lineIds.includes(variant.lineId)) continue;

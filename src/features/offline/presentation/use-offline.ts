@@ -74,7 +74,7 @@ interface OfflineBoardsQuery {
   readonly enabled: boolean;
 }
 
-export interface OfflineBoards {
+interface OfflineBoards {
   /** One for each stop whose pack has not run out. */
   readonly boards: readonly Board[];
   /** When the oldest of the packs was downloaded. */

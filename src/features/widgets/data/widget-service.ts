@@ -47,6 +47,7 @@ export async function createWidgetService({
   const getHasPlus = (): boolean =>
     entitlementStore.getState().entitlement.active;
   let updateCount = 0;
+  let lastPublication = Promise.resolve();
 
   async function fetchLiveBoards(
     stops: Schemas['BoardQuery'][]
@@ -100,12 +101,15 @@ export async function createWidgetService({
     async updateWidgets() {
       const updateNumber = ++updateCount;
       const snapshot = await loadSnapshot();
-      // A slow update must not overwrite a later one, such as that of a lapse.
-      if (updateNumber === updateCount)
-        await widgetHost.publishSnapshot(
-          snapshot,
-          store.getState().stopIdsByWidgetId
-        );
+      // A slow update must not overwrite a later one, such as that of a lapse:
+      // publications run one after the other, and a superseded one is dropped.
+      async function publishSnapshot(): Promise<void> {
+        if (updateNumber !== updateCount) return;
+        const { stopIdsByWidgetId } = store.getState();
+        await widgetHost.publishSnapshot(snapshot, stopIdsByWidgetId);
+      }
+      lastPublication = lastPublication.then(publishSnapshot, publishSnapshot);
+      await lastPublication;
     },
     async refreshSources() {
       await entitlementStore.getState().refreshEntitlement();

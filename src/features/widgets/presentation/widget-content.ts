@@ -68,14 +68,15 @@ function getBoard(
   time: number,
   updatedAt: number
 ): Board | undefined {
-  const hasTimetable = pack && !hasPackExpired(pack, time);
-  const timetable = hasTimetable
-    ? getPackBoard(pack, { time, lineIds, limit: 2 * WIDGET_ROW_COUNT })
-    : undefined;
-  return overlayLiveBoard(
-    timetable,
-    time - updatedAt <= LIVE_DATA_LIFETIME_MS ? liveBoard : undefined
-  );
+  const live =
+    time - updatedAt <= LIVE_DATA_LIFETIME_MS ? liveBoard : undefined;
+  // The overlay drops the timetable rows that the live board covers.
+  const limit = WIDGET_ROW_COUNT + (live?.departures.length ?? 0);
+  const timetable =
+    pack && !hasPackExpired(pack, time)
+      ? getPackBoard(pack, { time, lineIds, limit })
+      : undefined;
+  return overlayLiveBoard(timetable, live);
 }
 
 /** Builds a widget without a stop that shows the message `key`. */

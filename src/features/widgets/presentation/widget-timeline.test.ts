@@ -11,8 +11,23 @@ async function loadSnapshot() {
   return (await createWidgetApp()).services.widgets.loadSnapshot();
 }
 
+async function buildTimeline(snapshot) {
+  const timeline = buildWidgetTimeline(snapshot);
+  await jest.advanceTimersByTimeAsync(1000);
+  return timeline;
+}
+
+test('lets other tasks run before it is complete', async () => {
+  const onComplete = jest.fn();
+  void buildWidgetTimeline(await loadSnapshot()).then(onComplete);
+
+  await jest.advanceTimersToNextTimerAsync();
+
+  expect(onComplete).not.toHaveBeenCalled();
+});
+
 test('has an entry that drops a departure a minute after its time', async () => {
-  const timeline = buildWidgetTimeline(await loadSnapshot());
+  const timeline = await buildTimeline(await loadSnapshot());
 
   const entry = timeline.find(
     ({ time }) => time === FIXTURE_TIME + 4 * millisecondsInMinute
@@ -22,7 +37,7 @@ test('has an entry that drops a departure a minute after its time', async () => 
 });
 
 test('asks for an update after almost three days', async () => {
-  const lastEntry = buildWidgetTimeline(await loadSnapshot()).at(-1);
+  const lastEntry = (await buildTimeline(await loadSnapshot())).at(-1);
 
   expect(lastEntry.time - FIXTURE_TIME).toBeGreaterThan(
     71 * millisecondsInHour
@@ -36,7 +51,7 @@ test('asks for an update after almost three days', async () => {
 test('stays within its size limit with many favourites', async () => {
   const snapshot = await loadSnapshot();
 
-  const timeline = buildWidgetTimeline({
+  const timeline = await buildTimeline({
     ...snapshot,
     sources: Array(40).fill(snapshot.sources[0]),
   });

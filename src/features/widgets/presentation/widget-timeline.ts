@@ -17,6 +17,9 @@ const ENTRY_INTERVALS = [
 /** Entries times favourites. A widget extension has about 30 MB of memory for the whole timeline. */
 export const MAX_TIMELINE_CONTENT_COUNT = 2400;
 
+/** Building this many contents takes less than a frame. */
+const CONTENT_BATCH_SIZE = 40;
+
 export interface WidgetTimelineEntry {
   readonly time: number;
   /** One for each favourite: all widgets share a timeline, and each picks its stop. */
@@ -36,10 +39,17 @@ function listEntryTimes(startTime: number): number[] {
   return times;
 }
 
-/** Builds the entries that iOS shows while the app is closed. The last one asks for an update. */
-export function buildWidgetTimeline(
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+/**
+ * Builds the entries that iOS shows while the app is closed. The last one asks
+ * for an update. It works in batches, so that touches are handled meanwhile.
+ */
+export async function buildWidgetTimeline(
   snapshot: WidgetSnapshot
-): WidgetTimelineEntry[] {
+): Promise<WidgetTimelineEntry[]> {
   const { hasPlus, sources, updatedAt } = snapshot;
   const fallback = buildWidgetNotice(
     snapshot,
@@ -53,19 +63,20 @@ export function buildWidgetTimeline(
     Math.floor(MAX_TIMELINE_CONTENT_COUNT / sources.length)
   );
   const times = listEntryTimes(updatedAt).slice(0, maxEntryCount);
-  return times.map((time, index) =>
-    index === times.length - 1
-      ? {
-          time,
-          contents: [],
-          fallback: buildWidgetNotice(snapshot, 'outdated'),
-        }
-      : {
-          time,
-          contents: sources.map(({ stopId }) =>
-            buildWidgetContent(snapshot, stopId, time)
-          ),
-          fallback,
-        }
-  );
+  const endTime = times.pop() ?? updatedAt;
+  const entriesPerBatch = Math.ceil(CONTENT_BATCH_SIZE / sources.length);
+
+  const entries: WidgetTimelineEntry[] = [];
+  for (const time of times) {
+    const contents = sources.map(({ stopId }) =>
+      buildWidgetContent(snapshot, stopId, time)
+    );
+    entries.push({ time, contents, fallback });
+    if (entries.length % entriesPerBatch === 0) await yieldToEventLoop();
+  }
+  const outdatedNotice = buildWidgetNotice(snapshot, 'outdated');
+  return [
+    ...entries,
+    { time: endTime, contents: [], fallback: outdatedNotice },
+  ];
 }
