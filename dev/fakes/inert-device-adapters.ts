@@ -7,7 +7,11 @@ export const inertDeviceAdapters: Pick<
   Adapters,
   'kioskMode' | 'appIconSwitcher' | 'widgetHost'
 > = {
-  kioskMode: { enter: doNothing, exit: doNothing },
+  kioskMode: {
+    enter: doNothing,
+    exit: doNothing,
+    applyDefaultOrientation: doNothing,
+  },
   appIconSwitcher: { setIcon: doNothing },
   widgetHost: { publishSnapshot: doNothing },
 };

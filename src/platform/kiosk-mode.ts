@@ -1,15 +1,22 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import {
-  lockAsync,
-  OrientationLock,
-  unlockAsync,
-} from 'expo-screen-orientation';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { Dimensions } from 'react-native';
 
 import type { KioskMode } from '@/features/board/domain/kiosk-mode';
 
 const KEEP_AWAKE_TAG = 'board';
+/** Android's threshold, in points, for a tablet's shorter side. */
+const TABLET_MIN_WIDTH = 600;
 
-// A tablet in split view refuses the orientation lock; the board then works as it is held.
+function lockDefaultOrientation(): Promise<void> {
+  const { width, height } = Dimensions.get('screen');
+  const isTablet = Math.min(width, height) >= TABLET_MIN_WIDTH;
+  return lockAsync(
+    isTablet ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP
+  );
+}
+
+// A tablet in split view refuses an orientation lock; the app then works as it is held.
 export const kioskMode: KioskMode = {
   async enter() {
     await Promise.allSettled([
@@ -20,7 +27,9 @@ export const kioskMode: KioskMode = {
   async exit() {
     await Promise.allSettled([
       deactivateKeepAwake(KEEP_AWAKE_TAG),
-      unlockAsync(),
+      lockDefaultOrientation(),
     ]);
   },
+  applyDefaultOrientation: () =>
+    lockDefaultOrientation().catch(() => undefined),
 };

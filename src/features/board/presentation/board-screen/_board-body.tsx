@@ -68,10 +68,12 @@ function BoardRows({
         .length
   );
   if (rows.length === 0) return emptyNotice;
+  const showsPlatform = rows.some((row) => row.departure.platform);
   return selectVisibleRows(rows, unreachableCount, rowCount).map((row) => (
     <BoardDeparture
       key={row.key}
       row={row}
+      showsPlatform={showsPlatform}
       isUnreachable={rows.indexOf(row) < unreachableCount}
     />
   ));

@@ -66,9 +66,15 @@ interface Props {
   readonly row: BoardRow;
   /** The departure leaves sooner than the walk to the stop takes. */
   readonly isUnreachable: boolean;
+  /** False at a stop without platforms, where the destination takes the column. */
+  readonly showsPlatform: boolean;
 }
 
-export function BoardDeparture({ row, isUnreachable }: Props): ReactElement {
+export function BoardDeparture({
+  row,
+  isUnreachable,
+  showsPlatform,
+}: Props): ReactElement {
   const { t } = useTranslation(['common', 'plus']);
   const { rowHeight, isCompact, colors } = useBoardTheme();
   const { departure, line } = row;
@@ -113,25 +119,25 @@ export function BoardDeparture({ row, isUnreachable }: Props): ReactElement {
         >{`+${delayMinutes}`}</BoardText>
       )}
       {!isCompact && (
-        <>
-          <BoardText
-            size="medium"
-            color="textMuted"
-            tabular
-            strikethrough={cancelled}
-            style={{ minWidth: rowHeight * COLUMN_WIDTHS.time }}
-          >
-            {formatClockTime(departure.plannedTime)}
-          </BoardText>
-          <BoardText
-            size="medium"
-            color={hasPlatformChanged(departure) ? 'warning' : 'textMuted'}
-            weight={hasPlatformChanged(departure) ? 'semibold' : 'regular'}
-            style={{ minWidth: rowHeight * COLUMN_WIDTHS.platform }}
-          >
-            {platform && t(platformKey, { platform })}
-          </BoardText>
-        </>
+        <BoardText
+          size="medium"
+          color="textMuted"
+          tabular
+          strikethrough={cancelled}
+          style={{ minWidth: rowHeight * COLUMN_WIDTHS.time }}
+        >
+          {formatClockTime(departure.plannedTime)}
+        </BoardText>
+      )}
+      {!isCompact && showsPlatform && (
+        <BoardText
+          size="medium"
+          color={hasPlatformChanged(departure) ? 'warning' : 'textMuted'}
+          weight={hasPlatformChanged(departure) ? 'semibold' : 'regular'}
+          style={{ minWidth: rowHeight * COLUMN_WIDTHS.platform }}
+        >
+          {platform && t(platformKey, { platform })}
+        </BoardText>
       )}
       <BoardText
         weight="bold"

@@ -10,7 +10,7 @@ export const BOARD_BACKGROUND = '#000000';
 const { text, textMuted, highlight, warning, danger, separator } =
   palettes.dark;
 
-export const DAY_COLORS = {
+const DAY_COLORS = {
   text,
   textMuted,
   highlight,
@@ -31,7 +31,7 @@ export const NIGHT_COLORS: BoardColors = {
 
 export type BoardColors = typeof DAY_COLORS;
 
-export interface BoardTheme extends BoardLayout {
+interface BoardTheme extends BoardLayout {
   readonly isNight: boolean;
 }
 

@@ -198,17 +198,28 @@ test('says so when the stop has left the timetable', async () => {
   expect(screen.getByText('This stop no longer exists')).toBeVisible();
 });
 
-test('holds the screen awake and in landscape until it is left', async () => {
-  const kioskMode = {
-    enter: jest.fn(async () => {}),
-    exit: jest.fn(async () => {}),
-  };
-  await openBoard({ adapters: { kioskMode } });
-  expect(kioskMode.enter).toHaveBeenCalledTimes(1);
-  expect(kioskMode.exit).not.toHaveBeenCalled();
+describe('kiosk mode', () => {
+  async function openBoardAndRecordCalls() {
+    const calls = [];
+    const kioskMode = {
+      enter: async () => void calls.push('enter'),
+      exit: async () => void calls.push('exit'),
+      applyDefaultOrientation: async () => void calls.push('default'),
+    };
+    await openBoard({ adapters: { kioskMode } });
+    return calls;
+  }
 
-  await pressButton('Leave full screen');
-  await advanceTime(100);
+  test('overrides the default orientation when a link opens the board', async () => {
+    expect(await openBoardAndRecordCalls()).toEqual(['default', 'enter']);
+  });
 
-  expect(kioskMode.exit).toHaveBeenCalledTimes(1);
+  test('ends when the board is left', async () => {
+    const calls = await openBoardAndRecordCalls();
+
+    await pressButton('Leave full screen');
+    await advanceTime(100);
+
+    expect(calls.at(-1)).toBe('exit');
+  });
 });

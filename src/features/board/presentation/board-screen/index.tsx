@@ -1,6 +1,6 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +24,7 @@ import {
 } from '../../domain/board-options';
 import { getWalkMinutes } from '../../domain/walk';
 import { useBoardServices } from '../board-services';
+import { useKioskMode } from '../use-kiosk-mode';
 import { BoardBody } from './_board-body';
 import { BoardHeader } from './_board-header';
 import { BoardOptions } from './_board-options';
@@ -31,16 +32,6 @@ import { BOARD_BACKGROUND, BoardThemeContext } from './_board-theme';
 
 /** Enough to fill the board after the direction filter, which the server lacks. */
 const DEPARTURE_LIMIT = 100;
-
-function useKioskMode(): void {
-  const { kioskMode } = useBoardServices();
-  useFocusEffect(
-    useCallback(() => {
-      const entering = kioskMode.enter();
-      return () => void entering.then(kioskMode.exit);
-    }, [kioskMode])
-  );
-}
 
 function useWarning({
   status,
