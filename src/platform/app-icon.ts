@@ -21,18 +21,30 @@ async function applyIcon(id: AppIconId): Promise<void> {
 }
 
 /**
- * On Android a change of icon disables the running activity, which can close it,
- * and a second change from that activity leaves two icons. So only the last
+ * On Android each icon is an activity alias. The library enables the new alias
+ * and disables the running activity, which can close the app. So only the last
  * choice is applied, when the user leaves the app.
  */
-function createDeferredSwitcher(): AppIconSwitcher {
+export function createDeferredSwitcher(): AppIconSwitcher {
   let subscription: NativeEventSubscription | undefined;
+  let enabledName: string | null | undefined;
+
+  async function applyFromEnabledAlias(id: AppIconId): Promise<void> {
+    // From an alias that is already disabled, a change would leave two icons.
+    // From the widget's set-up activity, it would disable that activity.
+    if (getAppIconName() !== enabledName) return;
+    await applyIcon(id);
+    enabledName = NATIVE_NAMES[id];
+  }
+
   return {
     async setIcon(id) {
+      if (enabledName === undefined) enabledName = getAppIconName();
       subscription?.remove();
       subscription = AppState.addEventListener('change', (state) => {
         // After a failure, the next change to the background tries again.
-        if (state === 'background') applyIcon(id).catch(() => undefined);
+        if (state === 'background')
+          applyFromEnabledAlias(id).catch(() => undefined);
       });
     },
   };
