@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import stopIndex from './assets/stop-index.json';
+import { createLocales, SYSTEM_TEXTS } from './config/locales';
 import {
   createAlternateIconsPlugin,
   createAndroidWidgetPlugin,
@@ -14,12 +15,6 @@ import packageJson from './package.json';
 
 const APPLICATION_ID = 'app.bimmel.transit';
 const SCHEME = 'bimmel';
-
-const LOCATION_PROMPTS = {
-  en: 'Bimmel uses your location to show nearby stops and walking times.',
-  de: 'Bimmel nutzt deinen Standort, um Haltestellen in der Nähe und Gehzeiten anzuzeigen.',
-  es: 'Bimmel usa tu ubicación para mostrarte las paradas cercanas y el tiempo a pie.',
-};
 
 const inputs: BuildInputs = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
@@ -42,15 +37,11 @@ const config: ExpoConfig = {
   version: packageJson.version,
   scheme: SCHEME,
   platforms: ['ios', 'android'],
+  // src/platform/kiosk-mode.ts locks phones to portrait at run time.
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/default.png',
-  locales: Object.fromEntries(
-    Object.entries(LOCATION_PROMPTS).map(([language, prompt]) => [
-      language,
-      { ios: { NSLocationWhenInUseUsageDescription: prompt } },
-    ])
-  ),
+  locales: createLocales(),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -81,12 +72,12 @@ const config: ExpoConfig = {
     'expo-screen-orientation',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: Object.keys(LOCATION_PROMPTS) }],
+    ['expo-localization', { supportedLocales: Object.keys(SYSTEM_TEXTS) }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: LOCATION_PROMPTS.en,
+        locationWhenInUsePermission: SYSTEM_TEXTS.en.locationPrompt,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,

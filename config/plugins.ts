@@ -1,24 +1,26 @@
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
+import { WIDGET_NAME } from '../src/platform/widgets/widget-name';
+import { SYSTEM_TEXTS } from './locales';
+
 type Plugin = NonNullable<ExpoConfig['plugins']>[number];
 
-const WIDGET_NAME = 'Departures';
-const WIDGET_DESCRIPTION = 'The next departures at a favourite stop.';
+const { widgetDescription, widgetStop, firstFavourite } = SYSTEM_TEXTS.en;
 
 /** Declares the iOS widget. The app replaces the stop options at run time. */
 export function createIosWidgetPlugin(bundleIdentifier: string): Plugin {
   const stopParameter = {
-    title: 'Stop',
+    title: widgetStop,
     type: 'enum',
     dynamic: true,
     default: 'first',
-    values: [{ name: 'First favourite', value: 'first' }],
+    values: [{ name: firstFavourite, value: 'first' }],
   };
   const widget = {
     name: WIDGET_NAME,
     displayName: 'Bimmel',
-    description: WIDGET_DESCRIPTION,
+    description: widgetDescription,
     ios: {
       supportedFamilies: ['systemSmall', 'systemMedium'],
       configuration: { title: 'Bimmel', parameters: { stopId: stopParameter } },
@@ -40,7 +42,7 @@ export function createAndroidWidgetPlugin(): Plugin {
       {
         name: WIDGET_NAME,
         label: 'Bimmel',
-        description: WIDGET_DESCRIPTION,
+        description: widgetDescription,
         minWidth: '250dp',
         minHeight: '130dp',
         targetCellWidth: 4,

@@ -1,2 +1,2 @@
-/** The name that config/plugins.ts declares on both platforms. */
+/** The widget's name on both platforms. The app config declares it. */
 export const WIDGET_NAME = 'Departures';
