@@ -1,3 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
 import type { Journey } from '@/core/api/types';
 import {
   POLL_INTERVAL_MS,
@@ -17,11 +20,21 @@ export const JOURNEYS_QUERY_KEY = 'journeys';
 /** About 10 m, which is all that a walking estimate needs. */
 const POSITION_FRACTION_DIGITS = 4;
 
-function formatEndpoint(endpoint: string, position: Position | null): string {
-  if (endpoint !== CURRENT_LOCATION || !position) return endpoint;
-  return [position.lat, position.lon]
+function formatPosition({ lat, lon }: Position): string {
+  return [lat, lon]
     .map((degrees) => degrees.toFixed(POSITION_FRACTION_DIGITS))
     .join(',');
+}
+
+/** Refreshes the options when `coordinates` change. */
+function useRefreshOnMove(coordinates: string | undefined): void {
+  const queryClient = useQueryClient();
+  const previousCoordinates = useRef(coordinates);
+  useEffect(() => {
+    if (coordinates === previousCoordinates.current) return;
+    previousCoordinates.current = coordinates;
+    void queryClient.invalidateQueries({ queryKey: [JOURNEYS_QUERY_KEY] });
+  }, [coordinates, queryClient]);
 }
 
 /** Polls the options for `search`. A search that uses the location needs `position`. */
@@ -29,15 +42,21 @@ export function useJourneys(
   search: JourneySearch,
   position: Position | null
 ): ServerState<Journey[]> {
+  const coordinates =
+    usesLocation(search) && position ? formatPosition(position) : undefined;
+  const formatEndpoint = (endpoint: string): string =>
+    endpoint === CURRENT_LOCATION && coordinates ? coordinates : endpoint;
   const query = {
     ...search,
-    from: formatEndpoint(search.from, position),
-    to: formatEndpoint(search.to, position),
+    from: formatEndpoint(search.from),
+    to: formatEndpoint(search.to),
     time:
       search.time === null ? undefined : new Date(search.time).toISOString(),
   };
-  return useServerQuery({
-    queryKey: [JOURNEYS_QUERY_KEY, query],
+
+  const state = useServerQuery({
+    // The key omits the position, so that a rider who moves offline keeps the options.
+    queryKey: [JOURNEYS_QUERY_KEY, search],
     request: (api, signal) =>
       api.get('/journeys', { query, signal }).map(({ journeys }) => journeys),
     pollIntervalMs: POLL_INTERVAL_MS,
@@ -45,4 +64,6 @@ export function useJourneys(
     // The response contains the position, which must not reach storage.
     persist: !usesLocation(search),
   });
+  useRefreshOnMove(coordinates);
+  return state;
 }

@@ -3,7 +3,7 @@ import type { Journey } from '@/core/api/types';
 import { getExpectedRange, listRideLegs, type RideLeg } from './journey';
 import { CURRENT_LOCATION, type Endpoints } from './search';
 
-export interface OnwardSearch extends Endpoints {
+interface OnwardSearch extends Endpoints {
   /** Epoch milliseconds. */
   readonly time: number;
 }

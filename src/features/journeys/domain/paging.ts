@@ -5,7 +5,7 @@ import type { Journey } from '@/core/api/types';
 import { listRideLegs } from './journey';
 import type { SearchTime } from './search';
 
-export interface AdjacentPages {
+interface AdjacentPages {
   readonly earlier: SearchTime;
   readonly later: SearchTime;
 }

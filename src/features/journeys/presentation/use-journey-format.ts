@@ -21,7 +21,7 @@ import {
   type Ride,
 } from '../domain/journey';
 
-export interface JourneyFormat {
+interface JourneyFormat {
   readonly isToday: (time: number | string) => boolean;
   /** "Today", "Tomorrow, Thu 14 Jan" or "Fri 15 Jan". */
   readonly formatRelativeDay: (time: number | string) => string;

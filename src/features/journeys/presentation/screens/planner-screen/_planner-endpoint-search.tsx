@@ -1,5 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,6 +10,7 @@ import {
   SearchField,
 } from '@/core/components';
 import { useLocation } from '@/core/location/use-location';
+import { useIsScreenFocused } from '@/core/navigation/screen-focus';
 import { useHardwareBack } from '@/core/navigation/use-hardware-back';
 import { StopSearchResults } from '@/features/stops';
 
@@ -28,6 +29,12 @@ export function PlannerEndpointSearch({ name, onClose }: Props): ReactElement {
   const { setEndpoint } = usePlanner();
   const { status, requestLocation } = useLocation();
   useHardwareBack(onClose);
+
+  // Left open, it would hide a search that a Stop Board starts.
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
 
   function selectEndpoint(value: string): void {
     setEndpoint(name, value);

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/core/components';
+import { Chip } from '@/core/components';
 import { useLanguage } from '@/core/i18n/use-language';
-import { spacing, useNarrowLayout, useWideLayout } from '@/core/theme';
+import { spacing } from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
 import { formatDay } from '@/core/time/format-day';
 
@@ -15,8 +15,8 @@ import { useJourneyPreferences, usePlanner } from '../../journey-services';
 import { useJourneyFormat } from '../../use-journey-format';
 
 const FILTERS = [
-  { name: 'stepFreeOnly', icon: Accessibility },
   { name: 'ticketCoveredOnly', icon: Ticket },
+  { name: 'stepFreeOnly', icon: Accessibility },
 ] as const;
 
 function useTimeLabel(): string {
@@ -38,10 +38,10 @@ export function PlannerOptions({
 }): ReactElement {
   const { t } = useTranslation('journeys');
   const { filters, updateFilters } = useJourneyPreferences();
-  const isWide = useWideLayout();
-  const isNarrow = useNarrowLayout();
-  const chips = (
-    <>
+
+  // The chips wrap: a scrolling row would hide an active filter.
+  return (
+    <View style={styles.chips}>
       <Chip
         testID="time-chip"
         icon={Clock}
@@ -59,18 +59,12 @@ export function PlannerOptions({
           onPress={() => updateFilters({ [name]: !filters[name] })}
         />
       ))}
-    </>
-  );
-  // A narrow row would scroll the last filter out of sight entirely.
-  return isWide || isNarrow ? (
-    <View style={styles.wrapped}>{chips}</View>
-  ) : (
-    <ChipRow>{chips}</ChipRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapped: {
+  chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,

@@ -92,7 +92,8 @@ function SearchOutcome({
           renderEmptyResult()
         ) : (
           <PlannerResults
-            journeys={journeys}
+            // The option closest to an arrival time comes first.
+            journeys={search.arriveBy ? [...journeys].reverse() : journeys}
             state={state}
             isFirstPage={!page}
             onPageSelect={showPage}

@@ -30,7 +30,7 @@ export function useEndpointParams(): void {
   }, [from, to, startSearch, navigation]);
 }
 
-export interface EndpointLabel {
+interface EndpointLabel {
   readonly name: string;
   readonly town: string;
 }

@@ -70,7 +70,9 @@ export function PlannerScreen(): ReactElement {
               endpoints={{ from, to }}
               onEditEndpoint={setEditedEndpoint}
               onEditTime={() => setIsTimeSheetOpen(true)}
-              onPageChange={() => scrollRef.current?.scrollTo({ y: 0 })}
+              onPageChange={() =>
+                scrollRef.current?.scrollTo({ y: 0, animated: false })
+              }
             />
           ) : (
             <PlannerSuggestions onEditEndpoint={setEditedEndpoint} />

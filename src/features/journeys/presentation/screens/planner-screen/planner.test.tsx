@@ -105,6 +105,24 @@ describe('the form', () => {
     });
   });
 
+  test('lists the latest option first for an arrival time', async () => {
+    const later = buildJourney({ id: 'later', departTime: getFixtureTime(14) });
+    await openPlanner({ journeys: [buildJourney(), later] });
+    await pressControl('button', 'Leave now');
+    await pressControl('tab', 'Arrive by');
+    expect(screen.getAllByTestId('journey-card')[0]).toHaveTextContent(
+      /^08:16/
+    );
+  });
+
+  test('closes its stop search when the tab is left', async () => {
+    await openPlanner({ params: '' });
+    await pressControl('button', 'To: Where to?');
+    await pressControl('tab', 'More');
+    await pressControl('tab', 'Journeys');
+    expect(screen.queryByTestId('endpoint-search')).not.toBeOnTheScreen();
+  });
+
   test('returns to the first page when a filter changes', async () => {
     const app = await openPlanner();
     await pressControl('button', 'Later');
@@ -131,9 +149,33 @@ describe('the location', () => {
     expect(getLastQuery(app).from).toBe('51.0512,13.7318');
   });
 
+  async function moveDevice(app) {
+    const position = { lat: 51.06, lon: 13.74 };
+    await act(() =>
+      app.services.core.locationStore.setState({
+        location: { status: 'available', position },
+      })
+    );
+    await advanceTime(100);
+  }
+
+  test('refreshes the options when it changes', async () => {
+    const app = await openPlanner({ params, position: POSITION });
+    await moveDevice(app);
+    expect(getLastQuery(app).from).toBe('51.0600,13.7400');
+  });
+
+  test('keeps the options when it changes without a connection', async () => {
+    const app = await openPlanner({ params, position: POSITION });
+    app.api.setFault({ kind: 'fail' });
+    await moveDevice(app);
+    await advanceTime(5000);
+    expect(screen.getByTestId('journey-card')).toBeOnTheScreen();
+  });
+
   test('does not reach the stored cache', async () => {
     const app = await openPlanner({ params, position: POSITION });
-    expect(await readStoredCache(app)).not.toContain('51.0512');
+    expect(await readStoredCache(app)).not.toContain('journey-1');
   });
 
   test('is explained when it is denied', async () => {
