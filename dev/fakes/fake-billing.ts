@@ -34,7 +34,7 @@ export const fakeBillingSchema = z.object({
   entitlement: entitlementSchema.default(NO_ENTITLEMENT),
 });
 
-export type FakeBillingState = z.infer<typeof fakeBillingSchema>;
+type FakeBillingState = z.infer<typeof fakeBillingSchema>;
 
 export interface FakeBilling extends BillingService {
   readonly store: StoreApi<FakeBillingState>;

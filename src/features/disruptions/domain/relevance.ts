@@ -10,7 +10,7 @@ export interface DisruptionScope {
 
 export const GROUP_NAMES = ['favourites', 'current', 'upcoming'] as const;
 
-export type GroupName = (typeof GROUP_NAMES)[number];
+type GroupName = (typeof GROUP_NAMES)[number];
 
 /** Matches by line. Only a disruption without lines matches by stop, so that a line filter hides other lines' notices. */
 export function affectsScope(

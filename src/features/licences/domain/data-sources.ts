@@ -3,7 +3,7 @@ interface Licence {
   readonly url: string;
 }
 
-export interface DataSource {
+interface DataSource {
   /** The key of the source's texts in the `licences` namespace. */
   readonly id: string;
   /** The wording that the provider requires; not translated. */

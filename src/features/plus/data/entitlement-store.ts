@@ -11,7 +11,7 @@ import {
   NO_ENTITLEMENT,
 } from '../domain/billing';
 
-export interface EntitlementState {
+interface EntitlementState {
   /** The store's last answer. It holds for as long as the store is unreachable. */
   readonly entitlement: Entitlement;
   readonly setEntitlement: (entitlement: Entitlement) => void;

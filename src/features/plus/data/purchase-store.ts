@@ -9,12 +9,12 @@ import type {
   PlanId,
 } from '../domain/billing';
 
-export type PlansState =
+type PlansState =
   | { readonly status: 'loading' }
   | { readonly status: 'loaded'; readonly plans: readonly Plan[] }
   | { readonly status: 'unavailable' };
 
-export type PurchaseAction = 'purchase' | 'restore';
+type PurchaseAction = 'purchase' | 'restore';
 
 export type PurchaseOutcome =
   | BillingFailure
@@ -23,12 +23,12 @@ export type PurchaseOutcome =
   | 'nothingToRestore'
   | 'restoreFailed';
 
-export type OperationState =
+type OperationState =
   | { readonly status: 'idle' }
   | { readonly status: 'running'; readonly action: PurchaseAction }
   | { readonly status: 'finished'; readonly outcome: PurchaseOutcome };
 
-export interface PurchaseState {
+interface PurchaseState {
   readonly plans: PlansState;
   readonly operation: OperationState;
   readonly loadPlans: () => Promise<void>;
