@@ -13,6 +13,10 @@ Promise.withResolvers ??= function withResolvers() {
   return { promise, resolve, reject };
 };
 
+// A lazy bundle from outside this directory has a `/../` address, which a phone
+// requests without the `..`. So `import()` must resolve within the main bundle.
+process.env.EXPO_NO_METRO_LAZY = '1';
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 
