@@ -19,6 +19,8 @@ const STOPS = [
   ['Aue (Sachs)', '', 'chemnitz', 60, true],
   ['Bühlau', 'Dresden', 'dresden', 600],
   ['Lennéplatz', 'Dresden', 'dresden', 1500],
+  ['Hubertusplatz', 'Dresden', 'dresden', 900],
+  ['Technische Universität', 'Dresden', 'dresden', 700],
 ].map(([name, town, areaId, importance, isRailStation = false]) =>
   buildStop({
     id: `${town} ${name}`.trim(),
@@ -50,6 +52,7 @@ test.each([
   ['aue', 'Aue (Sachs)'],
   ['buehlau', 'Dresden Bühlau'],
   ['lenneplatz', 'Dresden Lennéplatz'],
+  ['tu dresden', 'Dresden Technische Universität'],
 ])('"%s" finds %s first', (query, expectedId) => {
   expect(searchStopIds(query)[0]).toBe(expectedId);
 });

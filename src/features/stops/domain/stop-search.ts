@@ -16,10 +16,15 @@ const POINTS = {
 
 export interface SearchEntry {
   readonly stop: Stop;
-  /** The words of name and town, with a space before and after each. */
+  /** The words of name and town, with a space before and after each, then the name's initials. */
   readonly key: string;
   readonly nameKey: string;
   readonly baseScore: number;
+}
+
+/** Returns "tu" for "technische universitat". */
+function getInitials(nameKey: string): string {
+  return nameKey.replace(/\B\w| /g, '');
 }
 
 export function buildSearchEntries(stops: readonly Stop[]): SearchEntry[] {
@@ -31,7 +36,7 @@ export function buildSearchEntries(stops: readonly Stop[]): SearchEntry[] {
     const nameKey = createSearchKey(stop.name);
     return {
       stop,
-      key: ` ${nameKey} ${townKeys.get(stop.town)} `,
+      key: ` ${nameKey} ${townKeys.get(stop.town)} ${getInitials(nameKey)}`,
       nameKey,
       baseScore:
         Math.log2(1 + stop.importance) +
