@@ -17,16 +17,20 @@ export function getLegCoordinates(
 /** Returns the journey's stops by priority: ends, transfers, then the rest. */
 export function getJourneyStops({ legs }: Journey): MapStop[] {
   const endpoints = legs.flatMap(({ from, to }) => [from, to]);
-  return [
+  const essentialStops = [
     ...endpoints.slice(0, 1),
     ...endpoints.slice(-1),
     ...endpoints,
+  ];
+  return [
+    ...essentialStops,
     ...legs.flatMap(({ ride }) => ride?.intermediateStops ?? []),
-  ].map(({ stopId, name, town, lat, lon }) => ({
+  ].map(({ stopId, name, town, lat, lon }, index) => ({
     id: stopId ?? `${lat},${lon}`,
     name,
     town,
     lat,
     lon,
+    isEssential: index < essentialStops.length,
   }));
 }

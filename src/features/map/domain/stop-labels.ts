@@ -5,6 +5,8 @@ export interface MapStop extends Coordinate {
   /** Empty for a position that is not a stop. */
   readonly name: string;
   readonly town: string;
+  /** Needs no free space around it, as an end or a transfer of a journey. */
+  readonly isEssential?: boolean;
 }
 
 /** `qualified` adds the town to the name of a stop outside the main town. */

@@ -128,3 +128,28 @@ test.each([
     )
   ).toEqual(expected);
 });
+
+test('takes the main town from the first stop after a position', () => {
+  const stops = [buildStop('', 0, 0, ''), buildStop('Postplatz', 200, 0)];
+
+  const [, { plate }] = placeStops(stops, {
+    ...OPTIONS,
+    labelKind: 'qualified',
+  });
+
+  expect(plate.label).toBe('Postplatz');
+});
+
+test('places an essential stop within the spacing of another', () => {
+  const stops = [
+    buildStop('Origin', 0, 0),
+    { ...buildStop('Transfer', 0, 40), isEssential: true },
+  ];
+
+  const placedStops = placeStops(stops, { ...OPTIONS, stopSpacing: 72 });
+
+  expect(placedStops.map(({ plate }) => plate.label)).toEqual([
+    'Origin',
+    'Transfer',
+  ]);
+});

@@ -98,8 +98,9 @@ function placeDots(
 ): StopDot[] {
   const dots: StopDot[] = [];
   const placedKeys = new Set<string>();
+  const mainTown = stops.find(({ town }) => town !== '')?.town;
   for (const stop of stops) {
-    const label = getStopLabel(stop, labelKind, stops[0]?.town);
+    const label = getStopLabel(stop, labelKind, mainTown);
     const key = labelKind === 'town' && label !== '' ? label : stop.id;
     if (placedKeys.has(key)) continue;
     const { x, y } = projectCoordinate(stop, zoom);
@@ -111,7 +112,8 @@ function placeDots(
       stop,
       label,
     };
-    if (overlapsAny(dot, dots, stopSpacing - STOP_DOT_SIZE)) continue;
+    const gap = stop.isEssential ? 0 : stopSpacing - STOP_DOT_SIZE;
+    if (overlapsAny(dot, dots, gap)) continue;
     if (overlapsAny(dot, obstacles, 0)) continue;
     placedKeys.add(key);
     if (dots.push(dot) === MAX_STOP_MARKERS) break;
@@ -138,10 +140,12 @@ export function placeStops(
 
   return dots.map(({ stop, label, x, y }) => {
     const { width, height } = measurePlate(label, options.fontScale);
+    const gap = stop.isEssential ? 0 : options.plateSpacing;
+
     for (const side of label === '' ? [] : PLATE_SIDES) {
       const plate = { label, side, width, height };
       const box = { x, y: y + getPlateOffset(plate), width, height };
-      if (overlapsAny(box, plates, options.plateSpacing)) continue;
+      if (overlapsAny(box, plates, gap)) continue;
       if (overlapsAny(box, dots, 0) || overlapsAny(box, obstacles, 0)) continue;
       plates.push(box);
       return { stop, plate };

@@ -14,7 +14,7 @@ import {
 const OVERSCAN = 64;
 const HIT_RADIUS = 24;
 /** Leaves room for the plates of the outermost stops. */
-const FIT_MARGIN: Size = { width: 144, height: 88 };
+const FIT_MARGIN: Size = { width: 168, height: 88 };
 const MAX_FIT_ZOOM = 16;
 
 /** Returns the bounds to draw in a map of `size`, whatever its padding. */

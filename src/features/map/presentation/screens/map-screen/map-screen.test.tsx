@@ -148,7 +148,7 @@ test("moves to the user's position", async () => {
   await pressLabel('Show my location');
 
   expect(app.getMapProps().camera.center).toEqual(position);
-  expect(screen.getByLabelText('Your location')).toBeOnTheScreen();
+  expect(screen.getByLabelText('My location')).toBeOnTheScreen();
 });
 
 test('says so when location access is denied', async () => {
