@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Leg } from '@/core/api/types';
-import { Text, TimelineSegment, TimelineStop } from '@/core/components';
-import { spacing, useColors } from '@/core/theme';
+import { Icon, Text, TimelineSegment, TimelineStop } from '@/core/components';
+import { openStopBoard } from '@/core/navigation/routes';
+import { sizes, spacing, useColors } from '@/core/theme';
 
 import { getExpectedRange } from '../../../domain/journey';
 import { useJourneyFormat } from '../../use-journey-format';
@@ -18,18 +19,20 @@ function WalkEndpoint({ leg, position }: EndpointProps): ReactElement {
   const { formatEndpoint } = useJourneyFormat();
   const { start, end } = getExpectedRange(leg);
   const isFirst = position === 'first';
+  const endpoint = isFirst ? leg.from : leg.to;
+  const { stopId, name, town } = endpoint;
   return (
     <TimelineStop
-      name={
-        isFirst
-          ? formatEndpoint(leg.from, leg.to.town)
-          : formatEndpoint(leg.to, leg.from.town)
-      }
+      name={formatEndpoint(endpoint, town)}
+      subtitle={name.includes(town) ? undefined : town}
       plannedTime={new Date(isFirst ? start : end).toISOString()}
       delaySec={null}
       platform={null}
-      color={useColors().outline}
+      color={useColors().textMuted}
       position={position}
+      isDotted
+      isEmphasized
+      onPress={stopId === null ? undefined : () => openStopBoard(stopId)}
     />
   );
 }
@@ -43,19 +46,43 @@ interface Props {
 /** A walk. At an end of the journey it also has the row for that end. */
 export function JourneyWalk({ leg, isFirst, isLast }: Props): ReactElement {
   const { formatWalk } = useJourneyFormat();
-  return (
-    <>
-      {isFirst && <WalkEndpoint leg={leg} position="first" />}
-      <View style={styles.walk}>
+  const { textMuted } = useColors();
+  const text = formatWalk(leg);
+
+  if (!isFirst && !isLast) {
+    return (
+      <View style={styles.transferWalk}>
         <TimelineSegment icon={Footprints}>
           <Text variant="detail" color="textMuted">
-            {formatWalk(leg)}
+            {text}
           </Text>
         </TimelineSegment>
       </View>
+    );
+  }
+  return (
+    <>
+      {isFirst && <WalkEndpoint leg={leg} position="first" />}
+      <TimelineSegment color={textMuted} isDotted>
+        <View style={styles.walk}>
+          <Icon icon={Footprints} size={sizes.iconSmall} color="textMuted" />
+          <Text variant="detail" color="textMuted" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+      </TimelineSegment>
       {isLast && <WalkEndpoint leg={leg} position="last" />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ walk: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  transferWalk: { paddingVertical: spacing.xs },
+  walk: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs + spacing.xxs,
+  },
+  text: { flex: 1 },
+});
