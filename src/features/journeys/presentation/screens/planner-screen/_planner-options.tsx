@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/core/components';
 import { useLanguage } from '@/core/i18n/use-language';
-import { spacing } from '@/core/theme';
+import { spacing, useNarrowLayout } from '@/core/theme';
 import { formatClockTime } from '@/core/time/berlin-time';
 import { formatDay } from '@/core/time/format-day';
 
@@ -38,6 +38,8 @@ export function PlannerOptions({
 }): ReactElement {
   const { t } = useTranslation('journeys');
   const { filters, updateFilters } = useJourneyPreferences();
+  // In a narrow window, only the shorter filter fits beside the time.
+  const orderedFilters = useNarrowLayout() ? [...FILTERS].reverse() : FILTERS;
 
   // The chips wrap: a scrolling row would hide an active filter.
   return (
@@ -49,7 +51,7 @@ export function PlannerOptions({
         opensMenu
         onPress={onEditTime}
       />
-      {FILTERS.map(({ name, icon }) => (
+      {orderedFilters.map(({ name, icon }) => (
         <Chip
           key={name}
           testID={`filter-${name}`}

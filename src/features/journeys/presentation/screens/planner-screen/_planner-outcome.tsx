@@ -35,6 +35,8 @@ function SearchOutcome({
   const { addRecentJourney, updateFilters } = useJourneyPreferences();
   const [page, setPage] = useState<SearchTime>();
   const state = useJourneys({ ...search, ...page }, useLocation().position);
+  // For an arrival time, each page starts with the option closest to that time.
+  const isLatestFirst = search.arriveBy && (page?.arriveBy ?? true);
   const isAnswered = state.status === 'ready';
 
   useEffect(() => {
@@ -92,8 +94,7 @@ function SearchOutcome({
           renderEmptyResult()
         ) : (
           <PlannerResults
-            // The option closest to an arrival time comes first.
-            journeys={search.arriveBy ? [...journeys].reverse() : journeys}
+            journeys={isLatestFirst ? [...journeys].reverse() : journeys}
             state={state}
             isFirstPage={!page}
             onPageSelect={showPage}
