@@ -17,10 +17,10 @@ test('a walk covers 1.3 times the straight line at 4.5 km/h', () => {
 });
 
 test.each([
-  [283, 'en', '280 m'],
-  [998, 'en', '1 km'],
-  [1440, 'en', '1.4 km'],
-  [1440, 'de', '1,4 km'],
+  [283, 'en', '280\u00a0m'],
+  [998, 'en', '1\u00a0km'],
+  [1440, 'en', '1.4\u00a0km'],
+  [1440, 'de', '1,4\u00a0km'],
 ])('formats %i meters in %s as %s', (meters, language, expected) => {
   expect(formatDistance(meters, language)).toBe(expected);
 });

@@ -39,9 +39,9 @@ export function isInsideBounds(
   );
 }
 
-/** Formats as "280 m" or "1.4 km". */
+/** Formats as "280 m" or "1.4 km", with a no-break space. */
 export function formatDistance(meters: number, language: string): string {
   const roundedMeters = Math.max(10, Math.round(meters / 10) * 10);
-  if (roundedMeters < 1000) return `${roundedMeters} m`;
-  return `${(meters / 1000).toLocaleString(language, { maximumFractionDigits: 1 })} km`;
+  if (roundedMeters < 1000) return `${roundedMeters}\u00a0m`;
+  return `${(meters / 1000).toLocaleString(language, { maximumFractionDigits: 1 })}\u00a0km`;
 }

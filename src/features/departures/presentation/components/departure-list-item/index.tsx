@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Countdown,
@@ -32,6 +32,9 @@ export const DepartureListItem = memo(function DepartureListItem(
   const { t } = useTranslation(['common', 'departures']);
   const { cancelled, delaySec, origin } = departure;
   const isNarrow = useNarrowLayout();
+  const detail = !compact && (
+    <DepartureDetail departure={departure} line={line} />
+  );
 
   return (
     <Touchable
@@ -45,32 +48,39 @@ export const DepartureListItem = memo(function DepartureListItem(
       ]}
     >
       <LineBadge line={line} label={departure.tripName} dimmed={cancelled} />
-      <SplitRow
-        trailing={
-          cancelled ? (
-            <Pill label={t('transit.cancelled')} tone="danger" />
-          ) : (
-            <>
-              {compact && <DelayText delaySec={delaySec} />}
-              <Countdown
-                expectedTime={expectedTime}
-                isLive={delaySec !== null && !isStale}
-                compact={compact || isNarrow}
-              />
-            </>
-          )
-        }
-      >
-        <Text
-          variant={compact ? 'body' : 'bodyStrong'}
-          color={cancelled ? 'textMuted' : 'text'}
-          strikethrough={cancelled}
-          numberOfLines={2}
-        >
-          {origin ? t('departures:row.origin', { origin }) : departure.headsign}
-        </Text>
-        {!compact && <DepartureDetail departure={departure} line={line} />}
-      </SplitRow>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <SplitRow
+            trailing={
+              cancelled ? (
+                <Pill label={t('transit.cancelled')} tone="danger" />
+              ) : (
+                <>
+                  {compact && <DelayText delaySec={delaySec} />}
+                  <Countdown
+                    expectedTime={expectedTime}
+                    isLive={delaySec !== null && !isStale}
+                    compact={compact || isNarrow}
+                  />
+                </>
+              )
+            }
+          >
+            <Text
+              variant={compact ? 'body' : 'bodyStrong'}
+              color={cancelled ? 'textMuted' : 'text'}
+              strikethrough={cancelled}
+              numberOfLines={2}
+            >
+              {origin
+                ? t('departures:row.origin', { origin })
+                : departure.headsign}
+            </Text>
+            {!isNarrow && detail}
+          </SplitRow>
+        </View>
+        {isNarrow && detail}
+      </View>
     </Touchable>
   );
 });
@@ -84,6 +94,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  texts: { flex: 1 },
+  titleRow: { flexDirection: 'row' },
   narrowRow: { gap: spacing.sm },
   fullRow: { minHeight: 64, paddingVertical: spacing.sm + spacing.xxs },
 });
