@@ -3,6 +3,7 @@ import { ResultAsync } from 'neverthrow';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { ApiClient, ApiResult } from '@/core/api/api-client';
+import { MAX_BATCH_STOP_COUNT } from '@/core/api/limits';
 import type { Board, Schemas } from '@/core/api/types';
 import {
   hasFailed,
@@ -21,7 +22,6 @@ export type BoardPreviews = Readonly<Record<string, Board | null>>;
 // One key for any set of stops, so that the last boards stay on screen when the
 // set changes and are found at the next start.
 const QUERY_KEY = ['board-previews'];
-const MAX_BATCH_SIZE = 50;
 /** More than a card shows, so that rows move up between polls and offline. */
 const ROW_LIMIT = 6;
 
@@ -49,11 +49,14 @@ function requestPreviews(
   signal: AbortSignal
 ): ApiResult<BoardPreviews> {
   const batches = Array.from(
-    { length: Math.ceil(stops.length / MAX_BATCH_SIZE) },
+    { length: Math.ceil(stops.length / MAX_BATCH_STOP_COUNT) },
     (_, index) =>
       requestBatch(
         api,
-        stops.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+        stops.slice(
+          index * MAX_BATCH_STOP_COUNT,
+          (index + 1) * MAX_BATCH_STOP_COUNT
+        ),
         signal
       )
   );

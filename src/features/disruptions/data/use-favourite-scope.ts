@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { MAX_BATCH_STOP_COUNT } from '@/core/api/limits';
 import type { AreaId } from '@/core/api/types';
 import { useServerQuery } from '@/core/api/use-server-query';
 import { useFavourites } from '@/features/favourites';
@@ -7,18 +8,16 @@ import { useStopCatalog } from '@/features/stops';
 
 import type { DisruptionScope } from '../domain/relevance';
 
-/** The limit of `POST /departures/batch`. Further favourites match by stop and line filter only. */
-const MAX_STOP_COUNT = 50;
-
 /** Returns the favourite stops in an area with their lines, or undefined while the lines load. */
 export function useFavouriteScope(areaId: AreaId): DisruptionScope | undefined {
   const { getStop } = useStopCatalog();
   const favourites = useFavourites().filter(({ stopId }) =>
     getStop(stopId)?.areaIds.includes(areaId)
   );
+  // Favourites past the limit match by stop and line filter only.
   const unfilteredStops = favourites
     .filter(({ lineFilter }) => lineFilter.length === 0)
-    .slice(0, MAX_STOP_COUNT)
+    .slice(0, MAX_BATCH_STOP_COUNT)
     .map(({ stopId }) => ({ stopId }));
   const enabled = unfilteredStops.length > 0;
 

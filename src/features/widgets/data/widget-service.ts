@@ -1,3 +1,4 @@
+import { MAX_BATCH_STOP_COUNT } from '@/core/api/limits';
 import type { Board, Schemas } from '@/core/api/types';
 import type { CoreServices } from '@/core/services/core-services';
 import { type FavouritesStore, listFavourites } from '@/features/favourites';
@@ -15,8 +16,7 @@ import {
   type WidgetStore,
 } from './widget-store';
 
-/** The limits of `POST /departures/batch`. Later favourites get the timetable only. */
-const MAX_BATCH_STOPS = 50;
+/** The row limit of `POST /departures/batch`. Favourites past its stop limit get the timetable only. */
 const MAX_BATCH_DEPARTURES = 20;
 
 export interface WidgetService {
@@ -54,7 +54,7 @@ export async function createWidgetService({
   ): Promise<readonly Board[]> {
     if (stops.length === 0) return [];
     const body = {
-      stops: stops.slice(0, MAX_BATCH_STOPS),
+      stops: stops.slice(0, MAX_BATCH_STOP_COUNT),
       limit: MAX_BATCH_DEPARTURES,
     };
     return core.api
