@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { ROW_FONT_SCALE_LIMIT } from '@/core/theme';
 import {
   radii,
   sizes,
@@ -49,11 +50,19 @@ export function Banner({
     <>
       <Icon icon={icon} size={sizes.iconMedium} color={color} />
       <View style={styles.texts}>
-        <Text variant="label" color={color}>
+        <Text
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}
+        >
           {title}
         </Text>
         {message ? (
-          <Text variant="detail" color={color}>
+          <Text
+            variant="detail"
+            color={color}
+            maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}
+          >
             {message}
           </Text>
         ) : null}

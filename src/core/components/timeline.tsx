@@ -7,6 +7,7 @@ import Svg, { Line } from 'react-native-svg';
 import {
   opacities,
   radii,
+  ROW_FONT_SCALE_LIMIT,
   spacing,
   useColors,
   useFontScale,
@@ -22,8 +23,6 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const TIME_COLUMN_WIDTH = 48;
-/** Above this scale, stop names would break inside words. */
-const FONT_SCALE_LIMIT = 1.5;
 const DOT_DIAMETER = 16;
 const RAIL_WIDTH = 6;
 const ROW_PADDING = 11;
@@ -31,7 +30,7 @@ const DOT_CENTER = ROW_PADDING + 11;
 const DOTTED_RAIL_PITCH = DOT_CENTER / 3;
 
 function useTimeColumnWidth(): number {
-  return TIME_COLUMN_WIDTH * useFontScale(FONT_SCALE_LIMIT);
+  return TIME_COLUMN_WIDTH * useFontScale(ROW_FONT_SCALE_LIMIT);
 }
 
 interface PlatformProps {
@@ -129,7 +128,7 @@ export function TimelineStop(props: TimelineStopProps): ReactElement {
     weight: isEmphasized ? 'bold' : 'medium',
     color: isPast || isCancelled ? 'textMuted' : 'text',
     strikethrough: isCancelled,
-    maxFontSizeMultiplier: FONT_SCALE_LIMIT,
+    maxFontSizeMultiplier: ROW_FONT_SCALE_LIMIT,
   } as const;
   const delayMinutes = getDelayMinutes(delaySec);
   const spokenParts = [

@@ -114,6 +114,9 @@ export const shadows = { floating: '0 6px 24px rgba(0, 0, 0, 0.14)' } as const;
 /** Largest font scale for text inside a shape that cannot grow, such as a tab. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
 
+/** Largest font scale at which a long German word fits beside a badge or an icon. */
+export const ROW_FONT_SCALE_LIMIT = 1.5;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

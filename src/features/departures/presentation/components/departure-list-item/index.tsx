@@ -12,7 +12,12 @@ import {
   Touchable,
 } from '@/core/components';
 import { openTrip } from '@/core/navigation/routes';
-import { sizes, spacing, useNarrowLayout } from '@/core/theme';
+import {
+  ROW_FONT_SCALE_LIMIT,
+  sizes,
+  spacing,
+  useNarrowLayout,
+} from '@/core/theme';
 
 import type { BoardRow } from '../../../domain/board-rows';
 import { useDepartureSentence } from '../../use-departure-sentence';
@@ -71,6 +76,7 @@ export const DepartureListItem = memo(function DepartureListItem(
               color={cancelled ? 'textMuted' : 'text'}
               strikethrough={cancelled}
               numberOfLines={2}
+              maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}
             >
               {origin
                 ? t('departures:row.origin', { origin })

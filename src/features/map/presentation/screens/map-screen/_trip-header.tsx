@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, LineBadge, Pill, Text } from '@/core/components';
-import { spacing } from '@/core/theme';
+import { IconButton, LineBadge, Pill, SplitRow, Text } from '@/core/components';
+import { ROW_FONT_SCALE_LIMIT, spacing } from '@/core/theme';
 import { useNowSelector } from '@/core/time/use-now';
 import { getDelayMinutes } from '@/core/transit/countdown';
 import { useTrip } from '@/core/transit/use-trip';
@@ -41,19 +41,25 @@ export function TripHeader({ vehicle, onClose }: Props): ReactElement {
     <View testID="trip-header" style={styles.header}>
       <View style={styles.titleRow}>
         <LineBadge line={vehicle.line} label={trip?.tripName} />
-        <Text
-          role="heading"
-          variant="cardTitle"
-          numberOfLines={2}
-          style={styles.title}
+        <SplitRow
+          trailing={
+            trip?.cancelled ? (
+              <Pill tone="danger" label={t('common:transit.cancelled')} />
+            ) : (
+              delaySec !== null && !isStale && <DelayPill delaySec={delaySec} />
+            )
+          }
         >
-          {vehicle.headsign}
-        </Text>
-        {trip?.cancelled ? (
-          <Pill tone="danger" label={t('common:transit.cancelled')} />
-        ) : (
-          delaySec !== null && !isStale && <DelayPill delaySec={delaySec} />
-        )}
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}
+            variant="cardTitle"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {vehicle.headsign}
+          </Text>
+        </SplitRow>
         <IconButton
           icon={X}
           label={t('common:actions.close')}
@@ -73,6 +79,6 @@ export function TripHeader({ vehicle, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1, fontSize: 19 },
+  title: { fontSize: 19 },
   closeButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });
