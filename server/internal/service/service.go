@@ -7,8 +7,6 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
-	"os"
-	"runtime/debug"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -28,9 +26,6 @@ const (
 	shutdownTimeout = 15 * time.Second
 	purgeInterval   = 15 * time.Minute
 	purgeTimeout    = time.Minute
-
-	// defaultGCPercent is half of Go's default, because a swap holds two timetables and the heap target grows with both.
-	defaultGCPercent = 50
 )
 
 // Options holds what an entry point can hand in. The zero value is right for production.
@@ -105,9 +100,6 @@ func New(cfg config.Config, options Options) (*Service, error) {
 
 // Run serves until ctx ends, and then lets the running requests finish.
 func (s *Service) Run(ctx context.Context) error {
-	if os.Getenv("GOGC") == "" {
-		debug.SetGCPercent(defaultGCPercent)
-	}
 	defer s.database.Close()
 	listener, err := net.Listen("tcp", s.listenAddress)
 	if err != nil {
@@ -119,6 +111,7 @@ func (s *Service) Run(ctx context.Context) error {
 		return err
 	}
 	defer s.feeds.Stop()
+	go limitHeapGrowth(ctx, s.feeds.Store())
 	go s.planner.Watch(ctx, s.feeds.Store(), s.now)
 
 	jobs := cron.New()
