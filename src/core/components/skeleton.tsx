@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -10,7 +10,7 @@ import Animated, {
 
 import { durations, opacities, radii, spacing, useColors } from '@/core/theme';
 
-import { ListCard } from './card';
+import { Card, ListCard } from './card';
 
 interface SkeletonProps {
   readonly width?: DimensionValue;
@@ -69,7 +69,33 @@ export function SkeletonList({
   );
 }
 
+/** A stack of cards that each hold `children` as their placeholders. */
+export function SkeletonCards({
+  cardCount,
+  children,
+}: {
+  readonly cardCount: number;
+  readonly children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={styles.stack}
+    >
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index} style={styles.stack}>
+          {children}
+        </Card>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
   row: {
     height: 64,
     flexDirection: 'row',
