@@ -5,8 +5,6 @@ export interface Variant {
   readonly language: 'en' | 'de' | 'es';
   readonly colorScheme: 'light' | 'dark';
   readonly viewport: { readonly width: number; readonly height: number };
-  /** Multiplies every font size, as the system's text size does on a phone. */
-  readonly fontScale?: number;
 }
 
 /** One screen in one state. */

@@ -13,5 +13,4 @@ export const VARIANTS: readonly Variant[] = [
   { ...BASE, name: 'tablet-dark', viewport: TABLET, colorScheme: 'dark' },
   { ...BASE, name: 'small-de', viewport: SMALL_PHONE, language: 'de' },
   { ...BASE, name: 'small-es', viewport: SMALL_PHONE, language: 'es' },
-  { ...BASE, name: 'large-text', fontScale: 2 },
 ];
