@@ -10,9 +10,9 @@ import (
 	"golang.org/x/text/language"
 )
 
-// modeOrder is the display order of lines.
+// modeOrder is the display order of lines. Buses follow trains, because a main station has dozens of them.
 var modeOrder = []Mode{
-	ModeTram, ModeBus, ModeSuburbanRail, ModeRegionalRail, ModeLongDistanceRail, ModeFerry, ModeCableway, ModeCoach,
+	ModeTram, ModeSuburbanRail, ModeRegionalRail, ModeLongDistanceRail, ModeBus, ModeFerry, ModeCableway, ModeCoach,
 }
 
 // routeGroup is a set of routes with the same mode and name that are connected by shared stops.
