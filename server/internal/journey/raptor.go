@@ -43,6 +43,8 @@ type raptor struct {
 	direction         direction
 	ticketCoveredOnly bool
 	sources, targets  []transfer
+	// servesTarget tells for each route whether a rider can leave it at a target.
+	servesTarget []bool
 	pruning
 
 	// arrivalLabels holds when a ride gets to each node, and readyLabels when the rider can board there.
@@ -73,6 +75,21 @@ func (r *raptor) reset(request *searchRequest, direction direction) {
 	r.ready.reset(nodeCount)
 	r.arrived.reset(nodeCount)
 	r.queue.reset(len(r.network.routes))
+	r.servesTarget = fillSlice(r.servesTarget, len(r.network.routes), false)
+	for _, target := range r.targets {
+		for _, visit := range r.network.visits[direction.reverse()].getList(int32(target.node)) {
+			r.servesTarget[visit.route] = true
+		}
+	}
+}
+
+// getRouteBound returns the latest useful arrival at the target for a rider on route in round. A route that serves
+// no target needs a further ride, so the tighter bound of the next round applies.
+func (r *raptor) getRouteBound(round int, route int32) int32 {
+	if r.servesTarget[route] {
+		return r.bounds[round]
+	}
+	return r.bounds[min(round+1, MaxTransfers)]
 }
 
 // runRounds searches from the sources at startTime. It returns the error of ctx if that ends first.
@@ -108,18 +125,27 @@ func (r *raptor) runRounds(ctx context.Context, startTime int32, pruning pruning
 func (r *raptor) queueRoutes(round int) {
 	visits := &r.network.visits[r.direction]
 	for _, node := range r.ready.nodes {
-		slots := newTimeSlots(r.ready.marks[node].time, min(r.bounds[round]-r.remaining[node], r.deadlines[node].ready))
+		finalSlots, earlierSlots := r.findUsefulSlots(node, round), r.findUsefulSlots(node, min(round+1, MaxTransfers))
 		for _, visit := range visits.getList(int32(node)) {
-			if visit.entrySlots&slots != 0 {
+			if visit.entrySlots&earlierSlots != 0 || (visit.entrySlots&finalSlots != 0 && r.servesTarget[visit.route]) {
 				r.queue.add(visit)
 			}
 		}
 	}
 }
 
+// findUsefulSlots returns the times at which a departure from the marked node can reach the target in lastRound.
+func (r *raptor) findUsefulSlots(node nodeIndex, lastRound int) timeSlots {
+	first, last := r.ready.marks[node].time, min(r.bounds[lastRound]-r.remaining[node], r.deadlines[node].ready)
+	if last < first {
+		return 0
+	}
+	return newTimeSlots(first, last)
+}
+
 // scanRoute rides along a route, always on the earliest run that can be caught at a marked node.
 func (r *raptor) scanRoute(round int, routeIndex int32) {
-	route, marked, direction, bound := &r.network.routes[routeIndex], r.queue.spans[routeIndex], r.direction, r.bounds[round]
+	route, marked, direction, bound := &r.network.routes[routeIndex], r.queue.spans[routeIndex], r.direction, r.getRouteBound(round, routeIndex)
 	stops, marks, labels, remaining := route.stops, r.ready.marks, r.arrivalLabels, r.remaining
 	var current *routeRun
 	boarding := step{route: routeIndex, rank: int32(len(route.runs))}
