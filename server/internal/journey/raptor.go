@@ -43,7 +43,8 @@ type raptor struct {
 	direction         direction
 	ticketCoveredOnly bool
 	sources, targets  []transfer
-	// servesTarget tells for each route whether a rider can leave it at a target.
+	// targetRoutes lists the routes that a rider can leave at a target. servesTarget holds the same by route index.
+	targetRoutes []int32
 	servesTarget []bool
 	pruning
 
@@ -75,21 +76,20 @@ func (r *raptor) reset(request *searchRequest, direction direction) {
 	r.ready.reset(nodeCount)
 	r.arrived.reset(nodeCount)
 	r.queue.reset(len(r.network.routes))
-	r.servesTarget = fillSlice(r.servesTarget, len(r.network.routes), false)
-	for _, target := range r.targets {
-		for _, visit := range r.network.visits[direction.reverse()].getList(int32(target.node)) {
-			r.servesTarget[visit.route] = true
-		}
-	}
+	r.findTargetRoutes()
 }
 
-// getRouteBound returns the latest useful arrival at the target for a rider on route in round. A route that serves
-// no target needs a further ride, so the tighter bound of the next round applies.
-func (r *raptor) getRouteBound(round int, route int32) int32 {
-	if r.servesTarget[route] {
-		return r.bounds[round]
+func (r *raptor) findTargetRoutes() {
+	r.servesTarget = fillSlice(r.servesTarget, len(r.network.routes), false)
+	r.targetRoutes = r.targetRoutes[:0]
+	for _, target := range r.targets {
+		for _, visit := range r.network.visits[r.direction.reverse()].getList(int32(target.node)) {
+			if !r.servesTarget[visit.route] {
+				r.servesTarget[visit.route] = true
+				r.targetRoutes = append(r.targetRoutes, visit.route)
+			}
+		}
 	}
-	return r.bounds[min(round+1, MaxTransfers)]
 }
 
 // runRounds searches from the sources at startTime. It returns the error of ctx if that ends first.
@@ -101,13 +101,16 @@ func (r *raptor) runRounds(ctx context.Context, startTime int32, pruning pruning
 		if err := ctx.Err(); err != nil {
 			return err
 		}
-		r.queueRoutes(round)
-		for _, route := range r.queue.routes {
-			r.scanRoute(round, route)
-		}
-		r.queue.clear()
-		r.ready.clear()
+		// The routes that serve a target come first, so that their result bounds the others. Those need a further
+		// ride, so the bound of the next round applies to them.
+		r.queueTargetRoutes()
+		r.scanQueuedRoutes(round, r.bounds[round])
 		r.updateTarget(round)
+		if round < MaxTransfers {
+			r.queueOtherRoutes(round)
+			r.scanQueuedRoutes(round, r.bounds[round+1])
+		}
+		r.ready.clear()
 		// Transfers start only from arrivals by vehicle, so a journey never has two walks in a row.
 		if round < MaxTransfers {
 			for _, node := range r.arrived.nodes {
@@ -121,31 +124,46 @@ func (r *raptor) runRounds(ctx context.Context, startTime int32, pruning pruning
 	return nil
 }
 
-// queueRoutes queues the routes that may have a useful departure at a marked node.
-func (r *raptor) queueRoutes(round int) {
+// queueTargetRoutes queues the routes that serve a target, each from its first marked node to its last.
+func (r *raptor) queueTargetRoutes() {
+	for _, routeIndex := range r.targetRoutes {
+		stops := r.network.routes[routeIndex].stops
+		for position := range stops {
+			if r.ready.marks[stops[position].node].time != unreached {
+				r.queue.add(visit{route: routeIndex, index: int32(r.direction.convertIndex(position, len(stops)))})
+			}
+		}
+	}
+}
+
+// queueOtherRoutes queues the routes that serve no target and may have a useful departure at a marked node.
+func (r *raptor) queueOtherRoutes(round int) {
 	visits := &r.network.visits[r.direction]
 	for _, node := range r.ready.nodes {
-		finalSlots, earlierSlots := r.findUsefulSlots(node, round), r.findUsefulSlots(node, min(round+1, MaxTransfers))
+		first, last := r.ready.marks[node].time, min(r.bounds[round+1]-r.remaining[node], r.deadlines[node].ready)
+		if last < first {
+			continue
+		}
+		slots := newTimeSlots(first, last)
 		for _, visit := range visits.getList(int32(node)) {
-			if visit.entrySlots&earlierSlots != 0 || (visit.entrySlots&finalSlots != 0 && r.servesTarget[visit.route]) {
+			if visit.entrySlots&slots != 0 && !r.servesTarget[visit.route] {
 				r.queue.add(visit)
 			}
 		}
 	}
 }
 
-// findUsefulSlots returns the times at which a departure from the marked node can reach the target in lastRound.
-func (r *raptor) findUsefulSlots(node nodeIndex, lastRound int) timeSlots {
-	first, last := r.ready.marks[node].time, min(r.bounds[lastRound]-r.remaining[node], r.deadlines[node].ready)
-	if last < first {
-		return 0
+func (r *raptor) scanQueuedRoutes(round int, bound int32) {
+	for _, route := range r.queue.routes {
+		r.scanRoute(round, route, bound)
 	}
-	return newTimeSlots(first, last)
+	r.queue.clear()
 }
 
-// scanRoute rides along a route, always on the earliest run that can be caught at a marked node.
-func (r *raptor) scanRoute(round int, routeIndex int32) {
-	route, marked, direction, bound := &r.network.routes[routeIndex], r.queue.spans[routeIndex], r.direction, r.getRouteBound(round, routeIndex)
+// scanRoute rides along a route, always on the earliest run that can be caught at a marked node. bound is the
+// latest useful arrival at the target.
+func (r *raptor) scanRoute(round int, routeIndex, bound int32) {
+	route, marked, direction := &r.network.routes[routeIndex], r.queue.spans[routeIndex], r.direction
 	stops, marks, labels, remaining := route.stops, r.ready.marks, r.arrivalLabels, r.remaining
 	var current *routeRun
 	boarding := step{route: routeIndex, rank: int32(len(route.runs))}
@@ -171,7 +189,8 @@ func (r *raptor) scanRoute(round int, routeIndex int32) {
 			}
 		}
 		// At most stops the node is not marked, or the run before the current one has certainly left.
-		if ready := marks[node]; ready.time <= previousStart+stop.maxEntryOffset[direction] && stop.canEnter[direction] {
+		ready := marks[node]
+		if ready.time <= previousStart+stop.maxEntryOffset[direction] && stop.canEnter[direction] && ready.time+remaining[node] <= bound {
 			if rank := route.findEarliestRun(direction, position, ready.time, int(boarding.rank)); rank < int(boarding.rank) {
 				current, previousStart = route.getRun(direction, rank), route.getPreviousStart(direction, rank)
 				boarding.rank, boarding.entry, boarding.previous = int32(rank), int32(position), ready.step
